@@ -1,0 +1,20 @@
+require('react-native-reanimated').setUpTests();
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+// Native modules, replaced by fakes that keep the real ones' limits and errors.
+jest.mock('expo-audio', () => require('./testing/fakes/expoAudio'));
+jest.mock('expo-asset', () => require('./testing/fakes/expoAsset'));
+jest.mock('expo-file-system', () => require('./testing/fakes/expoFileSystem'));
+jest.mock('expo-sharing', () => require('./testing/fakes/expoSharing'));
+jest.mock('expo-secure-store', () => require('./testing/fakes/expoSecureStore'));
+jest.mock('expo-iap', () => require('./testing/fakes/expoIap'));
