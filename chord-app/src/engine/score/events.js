@@ -1,0 +1,32 @@
+import { checkVoicing, demand } from './checks.js';
+import { PATTERNS, barBeats } from './styles.js';
+import { eighthTick, stepSpans } from './timing.js';
+
+/** The events of one step, given its entry in `stepSpans`. They depend on no other step. */
+export function stepEvents({ style, swing }, span, notes, field = 'voicing') {
+  checkVoicing(notes, field);
+  const eighths = Array.from({ length: span.eighthCount }, (_, index) => span.firstEighth + index);
+  const places = eighths.map((eighth) => eighth % (barBeats(style) * 2));
+  const ringing = new Map();
+
+  return PATTERNS[style](notes, places).flatMap((struck, index) => {
+    const startTick = eighthTick(eighths[index], swing);
+    return struck.map((note) => {
+      if (ringing.has(note)) ringing.get(note).endTick = startTick;
+      ringing.set(note, { note, startTick, endTick: span.endTick });
+      return ringing.get(note);
+    });
+  });
+}
+
+/**
+ * Every note of one pass as `{ note, startTick, endTick }`, by onset and then by pitch. A note
+ * rings until it is struck again or its step ends. Playback and the MIDI file both come from here.
+ */
+export function noteEvents(progression, steps, voicings) {
+  const spans = stepSpans(progression, steps);
+  demand(voicings?.length === steps.length, 'voicings', 'one for each step', voicings);
+  return spans.flatMap((span, index) =>
+    stepEvents(progression, span, voicings[index], `voicings[${index}]`)
+  );
+}
