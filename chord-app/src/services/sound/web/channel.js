@@ -1,0 +1,73 @@
+import { SAMPLE_RATE, toFrames } from '../mix/wav';
+
+// The audio thread renders in bursts, and may take one more before it sees a new source.
+const START_MARGIN_SEC = 0.012;
+const FADE_SEC = 0.03;
+
+/** Plays PCM into a fader at frames of the audio clock, and can fade all of it out. */
+export function createChannel(fader) {
+  const { context } = fader;
+  const level = context.createGain();
+  level.connect(fader);
+  const startFrames = new Map();
+  let isClosed = false;
+
+  const soonestFrame = () => toFrames(context.currentTime + START_MARGIN_SEC);
+
+  function freeIfDone() {
+    if (isClosed && startFrames.size === 0) level.disconnect();
+  }
+
+  function forget(source) {
+    source.disconnect();
+    startFrames.delete(source);
+    freeIfDone();
+  }
+
+  function makeSource(pcm) {
+    const buffer = context.createBuffer(1, pcm.length, SAMPLE_RATE);
+    const samples = buffer.getChannelData(0);
+    for (let frame = 0; frame < pcm.length; frame++) samples[frame] = pcm[frame] / 32768;
+    const source = context.createBufferSource();
+    source.buffer = buffer;
+    source.connect(level);
+    source.onended = () => forget(source);
+    return source;
+  }
+
+  // What comes late loses its beginning and keeps its place, so the beat stays true.
+  function start(source, startFrame) {
+    const lateFrames = Math.max(0, toFrames(context.currentTime) - startFrame);
+    source.start((startFrame + lateFrames) / SAMPLE_RATE, lateFrames / SAMPLE_RATE);
+    startFrames.set(source, startFrame);
+    return startFrame;
+  }
+
+  function cancelFrom(frame) {
+    startFrames.forEach((startFrame, source) => {
+      if (startFrame < frame) return;
+      source.stop();
+      forget(source);
+    });
+  }
+
+  return {
+    /** Starts as soon as is safe, and answers with that frame. */
+    playSoon: (pcm) => start(makeSource(pcm), soonestFrame()),
+
+    playAt: (pcm, startFrame) => start(makeSource(pcm), startFrame),
+
+    cancelFrom,
+
+    /** Ends the channel. */
+    fadeOut() {
+      const fromSec = soonestFrame() / SAMPLE_RATE;
+      level.gain.setValueAtTime(1, fromSec);
+      level.gain.linearRampToValueAtTime(0, fromSec + FADE_SEC);
+      cancelFrom(toFrames(fromSec));
+      startFrames.forEach((_, source) => source.stop(fromSec + FADE_SEC));
+      isClosed = true;
+      freeIfDone();
+    },
+  };
+}
