@@ -68,7 +68,7 @@ function makeNote(folder, note) {
   const effects = [
     ['speed', `${-centsOff(samples, note)}c`, 'rate', '-v', SAMPLE_RATE],
     ['gain', across(FIRST_SECOND_RMS_DB, note) - rmsDb(samples)],
-    ['fade', 'h', BEFORE_ONSET_SEC, '-0', FADE_SEC],
+    ['fade', 'h', BEFORE_ONSET_SEC, 'reverse', 'fade', 'h', FADE_SEC, 'reverse'],
   ];
   run('sox', ['-D', ...RAW, '-', ...WAV, file, ...effects.flat()], samples);
 

@@ -112,6 +112,7 @@ export function createSoundService({ openOutput, clock: bareClock }) {
     /** Loads the samples in the background. `onAvailability(boolean)` is told of each change. */
     start(options) {
       ({ onAvailability } = options);
+      if (!isAvailable) onAvailability(false);
       AppState.addEventListener('change', (state) => state === 'background' && guard(stop)());
       whenOpen('start', () => {});
     },

@@ -17,20 +17,30 @@ async function readAsset({ uri }) {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-/** Sound on the web: mixes are scheduled on the Web Audio clock, to the frame. */
-export async function openOutput({ clock, onSound, onFailure }) {
-  const instruments = createInstruments(await loadSamples(readAsset));
+// The context comes first, so that a tap made while the samples load can already unlock it.
+async function openContext(onFailure) {
   // At any other rate each buffer is resampled on its own, and the joins between them click.
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' });
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   const unlock = () => context.state !== 'running' && context.resume().catch(onFailure);
   GESTURES.forEach((gesture) => window.addEventListener(gesture, unlock, true));
+  try {
+    return { context, samples: await loadSamples(readAsset) };
+  } catch (error) {
+    GESTURES.forEach((gesture) => window.removeEventListener(gesture, unlock, true));
+    await context.close();
+    throw error;
+  }
+}
+
+/** Sound on the web: mixes are scheduled on the Web Audio clock, to the frame. */
+export async function openOutput({ clock, onSound, onFailure }) {
+  const { context, samples } = await openContext(onFailure);
+  const instruments = createInstruments(samples);
   const wake = () => context.resume().then(onSound, onFailure);
 
   const faders = { piano: context.createGain(), metronome: context.createGain() };
-  Object.values(faders).forEach((fader) => {
-    fader.gain.value = 0;
-    fader.connect(context.destination);
-  });
+  Object.values(faders).forEach((fader) => fader.connect(context.destination));
+  let hasVolumes = false;
   const ringing = { chord: [], key: [] };
   const voicesOf = (notes) => instruments.piano(notes.map((note) => ({ note })));
 
@@ -54,8 +64,10 @@ export async function openOutput({ clock, onSound, onFailure }) {
   return {
     setVolumes(volumes) {
       for (const [name, { gain }] of Object.entries(faders)) {
-        gain.setTargetAtTime(volumes[name], context.currentTime, VOLUME_GLIDE_SEC);
+        if (hasVolumes) gain.setTargetAtTime(volumes[name], context.currentTime, VOLUME_GLIDE_SEC);
+        else gain.value = volumes[name];
       }
+      hasVolumes = true;
     },
     // Pitching the notes is the costly part, and the piano keeps them.
     prepareChord: (notes) => voicesOf(notes).forEach(({ tone }) => tone.read(HEAD_FRAMES)),
