@@ -1,0 +1,21 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { RELEASE_SETTINGS, checkReleaseSettings } = require('./releaseSettings');
+
+const config = getDefaultConfig(__dirname);
+
+// Settings are written into the modules that read them, and Metro's cache does not notice when
+// they change: without this, a release could carry the key of the build before it.
+config.cacheVersion = [
+  config.cacheVersion,
+  ...RELEASE_SETTINGS.map((name) => process.env[name]),
+].join();
+
+// Every release bundle passes here, including those that Xcode and Gradle ask for.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entries, options, ...rest) => {
+  if (!options.dev) checkReleaseSettings(process.env);
+  return getTransformOptions(entries, options, ...rest);
+};
+
+module.exports = config;
