@@ -1,0 +1,143 @@
+import { createMemo } from '../memo.js';
+import { SPREADS } from '../theory/chordSpec.js';
+import { DEGREES, isTension, pitchClass } from '../theory/degrees.js';
+import { bassOf, harmonyOf, hasSlashBass, inversionCount } from '../theory/harmony.js';
+import { FAMILY_RULES, familyRows, shapeCost } from './familyRows.js';
+import { rowsOf } from './lists.js';
+import { countMuddy, inRange, leastBy, sameNotes, topOf, transpose } from './measures.js';
+import { FAMILIES } from './options.js';
+import { REACHES } from './hands.js';
+import { standardRows } from './standard.js';
+
+// With automatic inversions, each inversion offers only its best rows, to keep the search small.
+const ROWS_PER_INVERSION = 10;
+const STANDARD_IDEAL_TOP = 70;
+// How far the top note may lie from its ideal before that starts to cost.
+const EASY_REGISTER = 4;
+// An inversion has to earn its place, and one on the fifth or seventh more so.
+const INVERSION_COSTS = [0, 2, 4, 4];
+
+const remember = createMemo(2048);
+let poolCount = 0;
+
+const choosesInversion = (chord, { autoInversions }) =>
+  autoInversions && chord.inversion === 0 && !hasSlashBass(chord);
+
+/** The chord, and where the engine may choose, its inversions on anything but a tension. */
+function positionsOf(chord, options) {
+  if (!choosesInversion(chord, options)) return [chord];
+  return harmonyOf(chord)
+    .tones.slice(0, inversionCount(chord))
+    .filter((tone) => !isTension(tone))
+    .map((_, inversion) => ({ ...chord, inversion }));
+}
+
+function moveRow(row, semitones) {
+  const notes = transpose(row.notes, semitones);
+  return { ...row, notes, muddy: countMuddy(notes) };
+}
+
+const onKeyboard = (rows) => rows.filter((row) => inRange(row.notes));
+
+function freeRows(chord, family, reach, limit) {
+  const rows = rowsOf(chord, family, reach).slice(0, limit);
+  if (family !== 'standard') return rows;
+  return [...rows, ...onKeyboard(rows.map((row) => moveRow(row, -12)))];
+}
+
+/** Every row that has, or by whole octaves can have, a melody note on top. */
+function rowsUnder(topNote, chord, family, reach) {
+  if (family !== 'standard') {
+    const rows = familyRows(chord, family, reach, { anywhere: true });
+    return rows.filter((row) => topOf(row.notes) === topNote);
+  }
+  const rows = standardRows(chord, reach).filter((r) => pitchClass(topOf(r.notes) - topNote) === 0);
+  return onKeyboard(rows.map((row) => moveRow(row, topNote - topOf(row.notes))));
+}
+
+/** What a step may sound as. `seventh` is the pitch class that wants to fall, or -1. */
+function createPool(chord, candidates, details) {
+  const { key, seventh } = harmonyOf(chord);
+  const falls = seventh && seventh !== DEGREES[7];
+  return {
+    id: poolCount++,
+    chordKey: key * 12 + chord.root,
+    seventh: falls ? pitchClass(chord.root + seventh.interval) : -1,
+    candidates,
+    opener: candidates[0],
+    pinned: false,
+    ...details,
+  };
+}
+
+function gather(chord, topNote, options) {
+  const { reach } = options;
+  const suits = rowsOf(chord, options.family, reach).length > 0;
+  const family = suits ? options.family : 'twoHand';
+  const idealTop = (FAMILY_RULES[family]?.idealTop ?? STANDARD_IDEAL_TOP) + 12 * chord.octaveShift;
+  const positions = positionsOf(chord, options);
+  const limit = positions.length > 1 ? ROWS_PER_INVERSION : Infinity;
+
+  const toCandidate = (row, inversion) => ({
+    notes: row.notes,
+    row,
+    cost:
+      (row.cost ?? shapeCost(row.notes, row.faults, row.stretch)) +
+      Math.max(0, Math.abs(topOf(row.notes) - idealTop) - EASY_REGISTER) +
+      INVERSION_COSTS[inversion],
+  });
+  const collect = (rowsFor) =>
+    positions.flatMap((position, i) => rowsFor(position).map((row) => toCandidate(row, i)));
+
+  const topped = topNote === null ? [] : collect((each) => rowsUnder(topNote, each, family, reach));
+  const all = topped.length > 0 ? topped : collect((each) => freeRows(each, family, reach, limit));
+  const clearest = leastBy(all, ({ row }) => row.muddy);
+  return createPool(chord, clearest, { family, opener: topped.length > 0 ? clearest[0] : all[0] });
+}
+
+function freePool(chord, topNote, options) {
+  const sound = (harmonyOf(chord).key * 12 + chord.root) * 5 + chord.octaveShift + 2;
+  const way =
+    ((FAMILIES.indexOf(options.family) * 4 + SPREADS.indexOf(chord.spread)) * 3 +
+      REACHES.indexOf(options.reach)) *
+      2 +
+    Number(options.autoInversions);
+  const key = ((topNote ?? 0) * 2 ** 8 + way) * 2 ** 25 + sound;
+  return remember(key, () => gather(chord, topNote, options));
+}
+
+/** Whether stored notes can stand for a chord: ascending, in range, and over the right bass. */
+function isPin(notes, chord, options) {
+  if (!Array.isArray(notes) || notes.length === 0 || !inRange(notes)) return false;
+  if (!notes.every((note, i) => Number.isInteger(note) && (i === 0 || note > notes[i - 1]))) {
+    return false;
+  }
+  if (!choosesInversion(chord, options)) return pitchClass(notes[0]) === bassOf(chord);
+  return harmonyOf(chord).tones.some((t) => t.interval === pitchClass(notes[0] - chord.root));
+}
+
+function pinnedPool(chord, notes, free) {
+  return remember(`${free.id} ${notes}`, () => {
+    // A pin that is one of the step's own rows keeps that row's hands and name.
+    const row = free.candidates.find((each) => sameNotes(each.notes, notes))?.row;
+    const pin = { notes: notes.slice(), row: row ?? { notes: notes.slice() }, cost: 0 };
+    return createPool(chord, [pin], { family: free.family, pinned: true });
+  });
+}
+
+function readTopNote({ topNote = null }) {
+  if (topNote === null || (Number.isInteger(topNote) && topNote > 0 && topNote < 128))
+    return topNote;
+  throw new RangeError(`Invalid step: topNote cannot be ${JSON.stringify(topNote)}`);
+}
+
+/**
+ * The pool of a step: its `candidates` (`{ notes, row, cost }`), the `opener` that it takes when
+ * it comes first, and the `family` that it really uses. Equal steps share one pool.
+ */
+export function poolOf(step, options) {
+  const { chord, voicingNotes } = step;
+  harmonyOf(chord);
+  const free = freePool(chord, readTopNote(step), options);
+  return isPin(voicingNotes, chord, options) ? pinnedPool(chord, voicingNotes, free) : free;
+}

@@ -1,0 +1,56 @@
+import { spanOf, topOf } from './measures.js';
+
+/** The widest stretch of one hand, in semitones. */
+export const REACH_SEMITONES = { octave: 12, ninth: 14, tenth: 16 };
+export const REACHES = Object.keys(REACH_SEMITONES);
+export const DEFAULT_REACH = 'ninth';
+
+export const FINGERS = 5;
+const MIDDLE_C = 60;
+
+// A split is how many of the lowest notes the left hand takes.
+const leftSpan = (notes, split) => (split > 0 ? notes[split - 1] - notes[0] : 0);
+const rightSpan = (notes, split) => (split < notes.length ? topOf(notes) - notes[split] : 0);
+
+/** The wider hand's stretch under a split; infinite if a hand runs out of fingers. */
+export const stretchAt = (notes, split) =>
+  split > FINGERS || notes.length - split > FINGERS
+    ? Infinity
+    : Math.max(leftSpan(notes, split), rightSpan(notes, split));
+
+/** The least stretch with which two hands that do not cross can play the notes. */
+export function leastStretch(notes) {
+  let least = Infinity;
+  for (let split = 0; split < notes.length; split++) {
+    least = Math.min(least, stretchAt(notes, split));
+  }
+  return least;
+}
+
+export const isPlayable = (notes) => leastStretch(notes) <= REACH_SEMITONES[DEFAULT_REACH];
+
+const handEffort = (span, count) => span ** 2 + 20 * Math.max(0, count - 3) ** 2;
+
+/** One hand for up to four notes inside an octave; otherwise the split that strains both least. */
+export function comfortableSplit(notes) {
+  if (notes.length <= 4 && spanOf(notes) < 12) return topOf(notes) < MIDDLE_C ? notes.length : 0;
+  const allowed = Math.max(REACH_SEMITONES.octave, leastStretch(notes));
+  let best = 1;
+  let leastEffort = Infinity;
+  for (let split = 1; split < notes.length; split++) {
+    const effort =
+      handEffort(leftSpan(notes, split), split) +
+      handEffort(rightSpan(notes, split), notes.length - split);
+    if (stretchAt(notes, split) <= allowed && effort < leastEffort) {
+      best = split;
+      leastEffort = effort;
+    }
+  }
+  return best;
+}
+
+/** The rows that a hand can reach or, if there are none, those that stretch it least. */
+export function withinReach(rows, reach) {
+  const limit = Math.max(REACH_SEMITONES[reach], Math.min(...rows.map((row) => row.stretch)));
+  return rows.filter((row) => row.stretch <= limit);
+}
