@@ -25,3 +25,11 @@ export async function startTestBackend({ keys, environment, settings } = {}) {
     stop: () => Promise.all([server.stop(), stores.stop()]),
   };
 }
+
+/** The same, stopped when the test ends, and with its log collected in place of being printed. */
+export async function backendFor(test, options) {
+  const backend = await startTestBackend(options);
+  test.after(backend.stop);
+  const { mock } = test.mock.method(console, 'error', () => {});
+  return { ...backend, logged: () => mock.calls.map((call) => call.arguments.join(' ')) };
+}
