@@ -18,6 +18,7 @@ function keyFault(key) {
 }
 
 const CHECKS = { EXPO_PUBLIC_BACKEND_URL: urlFault, EXPO_PUBLIC_ENTITLEMENT_KEY: keyFault };
+const RELEASE_SETTINGS = Object.keys(CHECKS);
 
 /** Throws unless the environment holds what a release needs in order to sell Pro. */
 function checkReleaseSettings(environment) {
@@ -30,4 +31,4 @@ function checkReleaseSettings(environment) {
   throw new Error(['Cannot make a release build.', ...faults, advice].join('\n'));
 }
 
-module.exports = { RELEASE_SETTINGS: Object.keys(CHECKS), checkReleaseSettings };
+module.exports = { RELEASE_SETTINGS, checkReleaseSettings };

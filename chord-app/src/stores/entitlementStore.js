@@ -9,7 +9,12 @@ import vault from '../services/billing/vault';
 
 // iOS lists nothing while a purchase awaits approval, and says nothing if it is declined.
 const APPROVAL_WAIT_MS = 3 * 24 * 60 * 60 * 1000;
+
+// Groups of notices, in which null stands for success.
+const GAVE_PRO = [null, 'notSaved'];
+const CONCLUSIVE = [...GAVE_PRO, 'refunded'];
 const NOTHING_CHARGED = ['cancelled', 'buyOnPhone'];
+const NOTHING_OWED = ['nothingToRestore', 'refunded'];
 
 export const useEntitlementStore = create(() => ({
   status: 'free',
@@ -88,34 +93,38 @@ async function settle(call) {
 
 const whenOnline = (call) => () => connection.check().then(call);
 
-async function settleLatePurchase(late) {
-  // The store may not announce this purchase again, so the next launch must know to ask.
-  const noting = hasPro() || vault.loadUnfinished().then(noteStarted);
-  const notice = await settle(() => late.finally(() => noting));
-  if (notice === null || notice === 'refunded' || notice === 'notSaved') setState({ notice });
+/** Notes that money may change hands, so that the next launch asks the store. True if it is news. */
+async function noteStarted() {
+  if (hasPro() || (await vault.loadUnfinished())) return false;
+  await vault.saveUnfinished('started');
+  return true;
 }
 
-const noteStarted = (earlier) => earlier ?? vault.saveUnfinished('started');
+async function settleLatePurchase(late) {
+  const noting = noteStarted();
+  const notice = await settle(() => late.finally(() => noting));
+  if (CONCLUSIVE.includes(notice)) setState({ notice });
+}
+
+async function mayYetBeApproved() {
+  const unfinished = await vault.loadUnfinished();
+  return unfinished?.status === 'pending' && Date.now() - unfinished.sinceMs < APPROVAL_WAIT_MS;
+}
 
 async function resumePurchase() {
-  const unfinished = !hasPro() && (await vault.loadUnfinished());
-  if (!unfinished) return;
+  if (hasPro() || !(await vault.loadUnfinished())) return;
   Billing.onLatePurchase(settleLatePurchase);
   const notice = await settle(whenOnline(Billing.resume));
-  const mayBeApproved =
-    unfinished.status === 'pending' && Date.now() - unfinished.sinceMs < APPROVAL_WAIT_MS;
-  const over = notice === 'refunded' || (notice === 'nothingToRestore' && !mayBeApproved);
-  if (over && !getState().busy) await forgetUnfinished();
+  if (!NOTHING_OWED.includes(notice) || (await mayYetBeApproved()) || getState().busy) return;
+  await forgetUnfinished();
 }
 
 async function purchase() {
-  Billing.onLatePurchase(settleLatePurchase);
-  const earlier = await vault.loadUnfinished();
-  await noteStarted(earlier);
+  const firstTry = await noteStarted();
   try {
     return await Billing.buy();
   } catch (error) {
-    if (!earlier && NOTHING_CHARGED.includes(error.notice)) await forgetUnfinished();
+    if (firstTry && NOTHING_CHARGED.includes(error.notice)) await forgetUnfinished();
     throw error;
   }
 }
@@ -126,7 +135,7 @@ async function runForUser(call) {
   show({ busy: true, notice: null });
   const notice = await settle(call);
   show({ busy: false, notice });
-  return hasPro() && (notice === null || notice === 'notSaved');
+  return GAVE_PRO.includes(notice);
 }
 
 async function loadPrice(show) {
