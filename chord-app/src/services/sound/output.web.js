@@ -1,14 +1,15 @@
 import { createInstruments } from './mix/instruments';
-import { mix, soundingFrames } from './mix/mixer';
+import { mix } from './mix/mixer';
 import { SAMPLE_RATE, toFrames } from './mix/wav';
 import { loadSamples } from './samples';
-import { createChannel } from './web/channel';
+import { createChannel, soonestFrame } from './web/channel';
 import { openTrack } from './web/track';
 
 // Browsers differ in which of these may unlock sound.
 const GESTURES = ['pointerdown', 'pointerup', 'touchend', 'keydown'];
 const POLYPHONY = { chord: 1, key: 8 };
 const HEAD_FRAMES = toFrames(0.5);
+const WARM_UP_CHORD = [55, 60, 62, 64, 67];
 const VOLUME_GLIDE_SEC = 0.01;
 
 async function readAsset({ uri }) {
@@ -44,14 +45,19 @@ export async function openOutput({ clock, onSound, onFailure }) {
   const ringing = { chord: [], key: [] };
   const voicesOf = (notes) => instruments.piano(notes.map((note) => ({ note })));
 
+  // The piano keeps the notes that it has pitched, and the browser compiles the mixer's loops.
+  const prepareChord = (notes) => mix(voicesOf(notes), 0, HEAD_FRAMES);
+  prepareChord(WARM_UP_CHORD);
+
   // Only the head is mixed before the sound starts. The rest joins it a moment later.
   function strike(kind, notes) {
     const voices = voicesOf(notes);
-    const head = mix(voices, 0, HEAD_FRAMES);
     const channel = createChannel(faders.piano);
-    const startFrame = channel.playSoon(head);
+    const startHead = channel.cue(mix(voices, 0, HEAD_FRAMES));
+    const startFrame = soonestFrame(context);
+    startHead(startFrame);
     const cancelRest = clock.after(0, () =>
-      channel.playAt(mix(voices, HEAD_FRAMES, soundingFrames(voices)), startFrame + HEAD_FRAMES)
+      channel.cue(mix(voices, HEAD_FRAMES))(startFrame + HEAD_FRAMES)
     );
     const fadeOut = () => {
       cancelRest();
@@ -69,8 +75,7 @@ export async function openOutput({ clock, onSound, onFailure }) {
       }
       hasVolumes = true;
     },
-    // Pitching the notes is the costly part, and the piano keeps them.
-    prepareChord: (notes) => voicesOf(notes).forEach(({ tone }) => tone.read(HEAD_FRAMES)),
+    prepareChord,
     playChord: (notes) => strike('chord', notes),
     playKey: (note) => strike('key', [note]),
     silence() {

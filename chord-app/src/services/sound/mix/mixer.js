@@ -15,9 +15,14 @@ const SILENCE = new Int16Array(BLOCK_FRAMES);
 const sum = new Float32Array(BLOCK_FRAMES);
 
 // Phones have no JIT, so a loop's own upkeep is most of its cost: one loop takes four voices.
-function addFour(offset, count, gain, a, b = SILENCE, c = SILENCE, d = SILENCE) {
+function addFour(offset, count, gain, a, b, c = SILENCE, d = SILENCE) {
   const target = sum.subarray(offset);
   for (let i = 0; i < count; i++) target[i] += (a[i] + b[i] + c[i] + d[i]) * gain;
+}
+
+function addOne(offset, count, gain, source) {
+  const target = sum.subarray(offset);
+  for (let i = 0; i < count; i++) target[i] += source[i] * gain;
 }
 
 function addReleasing(offset, count, gain, source, envelope) {
@@ -52,7 +57,8 @@ function addStretch(voices, fromFrame, toFrame, offset) {
     }
   }
   heldByGain.forEach((sources, gain) => {
-    while (sources.length > 0) addFour(offset, count, gain, ...sources.splice(0, 4));
+    while (sources.length > 1) addFour(offset, count, gain, ...sources.splice(0, 4));
+    if (sources.length === 1) addOne(offset, count, gain, sources[0]);
   });
 }
 
@@ -66,11 +72,13 @@ function mixBlock(voices, fromFrame, toFrame, target) {
     const start = edges[index];
     addStretch(within(voices, start, end), start, end, start - fromFrame);
   });
-  clampInto(target, toFrame - fromFrame);
+  const canClip = voices.reduce((total, { gain }) => total + gain, 0) > 1;
+  if (canClip) clampInto(target, toFrame - fromFrame);
+  else target.set(sum.subarray(0, toFrame - fromFrame));
 }
 
 /** The frame after which the voices are all silent. */
-export const soundingFrames = (voices) => Math.max(0, ...voices.map(lastFrame));
+const soundingFrames = (voices) => Math.max(0, ...voices.map(lastFrame));
 
 /** The voices summed as 16-bit PCM: all of their sound, or the frames from one to another. */
 export function mix(voices, fromFrame = 0, toFrame = soundingFrames(voices)) {

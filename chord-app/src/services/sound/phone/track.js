@@ -58,7 +58,8 @@ export function openTrack({ decks, mixPassage, clock, onInterrupt }) {
     const { playing, currentTime } = part.deck.player;
     if (playing && currentTime > 0) {
       if (!part.hasSounded) {
-        latencySec = Math.min(secondsSince(part.playedAtMs) - currentTime, MAX_LATENCY_SEC);
+        const tookSec = secondsSince(part.playedAtMs) - currentTime;
+        latencySec = Math.min(Math.max(tookSec, 0), MAX_LATENCY_SEC);
       }
       part.hasSounded = true;
       anchor = { sec: part.startSec + currentTime, atMs: clock.nowMs() };

@@ -4,6 +4,9 @@ import { SAMPLE_RATE, toFrames } from '../mix/wav';
 const START_MARGIN_SEC = 0.012;
 const FADE_SEC = 0.03;
 
+/** The first frame at which a ready source is sure to start on time. */
+export const soonestFrame = (context) => toFrames(context.currentTime + START_MARGIN_SEC);
+
 /** Plays PCM into a fader at frames of the audio clock, and can fade all of it out. */
 export function createChannel(fader) {
   const { context } = fader;
@@ -11,8 +14,6 @@ export function createChannel(fader) {
   level.connect(fader);
   const startFrames = new Map();
   let isClosed = false;
-
-  const soonestFrame = () => toFrames(context.currentTime + START_MARGIN_SEC);
 
   function freeIfDone() {
     if (isClosed && startFrames.size === 0) level.disconnect();
@@ -40,7 +41,6 @@ export function createChannel(fader) {
     const lateFrames = Math.max(0, toFrames(context.currentTime) - startFrame);
     source.start((startFrame + lateFrames) / SAMPLE_RATE, lateFrames / SAMPLE_RATE);
     startFrames.set(source, startFrame);
-    return startFrame;
   }
 
   function cancelFrom(frame) {
@@ -52,16 +52,17 @@ export function createChannel(fader) {
   }
 
   return {
-    /** Starts as soon as is safe, and answers with that frame. */
-    playSoon: (pcm) => start(makeSource(pcm), soonestFrame()),
-
-    playAt: (pcm, startFrame) => start(makeSource(pcm), startFrame),
+    /** Does the slow copying now, and answers with a function that starts it at a frame. */
+    cue(pcm) {
+      const source = makeSource(pcm);
+      return (startFrame) => start(source, startFrame);
+    },
 
     cancelFrom,
 
     /** Ends the channel. */
     fadeOut() {
-      const fromSec = soonestFrame() / SAMPLE_RATE;
+      const fromSec = soonestFrame(context) / SAMPLE_RATE;
       level.gain.setValueAtTime(1, fromSec);
       level.gain.linearRampToValueAtTime(0, fromSec + FADE_SEC);
       cancelFrom(toFrames(fromSec));

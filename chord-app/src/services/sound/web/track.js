@@ -1,12 +1,10 @@
 import { mix } from '../mix/mixer';
 import { SAMPLE_RATE, toFrames } from '../mix/wav';
-import { createChannel } from './channel';
+import { createChannel, soonestFrame } from './channel';
 
 const AHEAD_SEC = { needed: 0.5, wanted: 3 };
 // Time to mix an edited step before it is due.
 const REMIX_SEC = 0.05;
-// Time to mix the first passage's clicks once its notes are ready.
-const LEAD_IN_SEC = 0.025;
 
 /** The transport's track on the web: each passage is a buffer, started at its own frame. */
 export function openTrack({ context, faders, instruments }) {
@@ -17,14 +15,15 @@ export function openTrack({ context, faders, instruments }) {
   const clockSec = () => (zeroFrame === null ? 0 : context.currentTime - zeroFrame / SAMPLE_RATE);
 
   function schedule({ startSec, notes, clicks }) {
-    const pcm = mix(instruments.piano(notes));
-    zeroFrame ??= toFrames(context.currentTime + LEAD_IN_SEC);
+    const startNotes = notes.length > 0 ? piano.cue(mix(instruments.piano(notes))) : null;
+    const clickStarts = clicks.map(({ isAccent }) =>
+      metronome.cue(mix(instruments.metronome([{ startFrame: 0, isAccent }])))
+    );
+    // The song's clock is set only now, so that the first note cannot be late.
+    zeroFrame ??= soonestFrame(context);
     const startFrame = zeroFrame + toFrames(startSec);
-    if (notes.length > 0) piano.playAt(pcm, startFrame);
-    for (const click of clicks) {
-      const voices = instruments.metronome([{ ...click, startFrame: 0 }]);
-      metronome.playAt(mix(voices), startFrame + click.startFrame);
-    }
+    startNotes?.(startFrame);
+    clickStarts.forEach((start, index) => start(startFrame + clicks[index].startFrame));
   }
 
   return {
