@@ -18,6 +18,8 @@ export const QUALITY_TONES = new Map(
     ['m6', 'R b3 5 6'],
     ['7sus4', 'R 4 5 b7'],
     ['5', 'R 5'],
+    ['7sus2', 'R 2 5 b7'],
+    ['7no3', 'R 5 b7'],
   ].map(([quality, ids]) => [quality, degrees(ids)])
 );
 

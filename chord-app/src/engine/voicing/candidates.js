@@ -12,8 +12,9 @@ import { standardRows } from './standard.js';
 // With automatic inversions, each inversion offers only its best rows, to keep the search small.
 const ROWS_PER_INVERSION = 10;
 const STANDARD_IDEAL_TOP = 70;
-// How far the top note may lie from its ideal before that starts to cost.
-const EASY_REGISTER = 4;
+// How far the top note may lie from its ideal, and the cost of each semitone beyond that.
+const EASY_REGISTER = 5;
+const REGISTER_COST = 3;
 // An inversion has to earn its place, and one on the fifth or seventh more so.
 const INVERSION_COSTS = [0, 2, 4, 4];
 
@@ -83,7 +84,7 @@ function gather(chord, topNote, options) {
     row,
     cost:
       (row.cost ?? shapeCost(row.notes, row.faults, row.stretch)) +
-      Math.max(0, Math.abs(topOf(row.notes) - idealTop) - EASY_REGISTER) +
+      REGISTER_COST * Math.max(0, Math.abs(topOf(row.notes) - idealTop) - EASY_REGISTER) +
       INVERSION_COSTS[inversion],
   });
   const collect = (rowsFor) =>
@@ -135,9 +136,11 @@ function readTopNote({ topNote = null }) {
  * The pool of a step: its `candidates` (`{ notes, row, cost }`), the `opener` that it takes when
  * it comes first, and the `family` that it really uses. Equal steps share one pool.
  */
-export function poolOf(step, options) {
+export function poolOf(step, options, isFirst) {
   const { chord, voicingNotes } = step;
   harmonyOf(chord);
-  const free = freePool(chord, readTopNote(step), options);
+  // Automatic inversions start from root position, which is what makes the first chord clear.
+  const leeway = isFirst ? { ...options, autoInversions: false } : options;
+  const free = freePool(chord, readTopNote(step), leeway);
   return isPin(voicingNotes, chord, options) ? pinnedPool(chord, voicingNotes, free) : free;
 }

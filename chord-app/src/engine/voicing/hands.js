@@ -6,7 +6,8 @@ export const REACHES = Object.keys(REACH_SEMITONES);
 export const DEFAULT_REACH = 'ninth';
 
 export const FINGERS = 5;
-const MIDDLE_C = 60;
+// A chord centred on this A or above lies better under the right hand.
+const RIGHT_HAND_FROM = 57;
 
 // A split is how many of the lowest notes the left hand takes.
 const leftSpan = (notes, split) => (split > 0 ? notes[split - 1] - notes[0] : 0);
@@ -33,7 +34,9 @@ const handEffort = (span, count) => span ** 2 + 20 * Math.max(0, count - 3) ** 2
 
 /** One hand for up to four notes inside an octave; otherwise the split that strains both least. */
 export function comfortableSplit(notes) {
-  if (notes.length <= 4 && spanOf(notes) < 12) return topOf(notes) < MIDDLE_C ? notes.length : 0;
+  if (notes.length <= 4 && spanOf(notes) < 12) {
+    return notes[0] + spanOf(notes) / 2 < RIGHT_HAND_FROM ? notes.length : 0;
+  }
   const allowed = Math.max(REACH_SEMITONES.octave, leastStretch(notes));
   let best = 1;
   let leastEffort = Infinity;

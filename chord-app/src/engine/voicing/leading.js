@@ -10,7 +10,7 @@ import { smoothPath } from './smooth.js';
 
 function resolve(steps, options) {
   if (!Array.isArray(steps)) throw new TypeError('Invalid steps: expected an array');
-  const pools = steps.map((step) => poolOf(step ?? {}, options));
+  const pools = steps.map((step, index) => poolOf(step ?? {}, options, index === 0));
   const path = options.leading === 'smooth' ? smoothPath(pools, options.loop) : nearestPath(pools);
   return { pools, path };
 }

@@ -9,6 +9,7 @@ const STACKS = [
   { gaps: [5, 5, 5], penalty: 3 },
   { gaps: [5, 5], penalty: 5 },
   { gaps: [5, 5, 4], penalty: 6 },
+  { gaps: [5, 5, 3], penalty: 8 },
   { gaps: [6, 5, 5, 5], penalty: 4 },
   { gaps: [6, 5, 5], penalty: 3 },
   { gaps: [6, 5], penalty: 5 },

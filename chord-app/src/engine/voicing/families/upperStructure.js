@@ -14,46 +14,58 @@ const TRIADS = [
   { intervals: [0, 4, 7], quality: 'maj', penalty: 0 },
   { intervals: [0, 3, 7], quality: 'min', penalty: 4 },
 ];
-// Tensions that pull towards a minor key. They rank lower where the symbol does not ask for them.
-const DARK = ['b9', '#9', 'b13'];
+const UNASKED_COST = 8;
 
+/** The tensions that a chord can take: `mild` ones, and `strong` ones that change its colour. */
 function tensionsFor(harmony) {
-  if (isDominant(harmony)) return addable(harmony, ['9', '11', '#11', '13', ...DARK]);
-  if (harmony.has(3)) return addable(harmony, ['9', '#11', '13']);
-  return addable(harmony, ['9', '11', harmony.has('b5') ? 'b13' : '13']);
+  const pick = (mild, strong) => ({
+    mild: addable(harmony, mild),
+    strong: addable(harmony, strong),
+  });
+  if (isDominant(harmony)) return pick(['9', '11', '#11', '13'], ['b9', '#9', 'b13']);
+  if (harmony.has(3)) return pick(['9', '13'], ['#11']);
+  return pick(['9', '11'], [harmony.has('b5') ? 'b13' : '13']);
+}
+
+/** The guide tones, one of which gives way to an altered fifth if the triad covers for it. */
+function leftTones(harmony, triadTones) {
+  const { fifth } = harmony;
+  const guides = guideTones(harmony);
+  if (fifth === DEGREES[5] || triadTones.includes(fifth)) return guides;
+  const uncovered = guides.filter((tone) => !triadTones.includes(tone));
+  return uncovered.length === 1 ? [...uncovered, fifth] : null;
 }
 
 /** Each triad that can be built from the chord's tones and tensions, and that holds a tension. */
 function fittingTriads(harmony) {
-  const pool = [...harmony.tones, ...tensionsFor(harmony)];
+  const { mild, strong } = tensionsFor(harmony);
+  const pool = [...harmony.tones, ...mild, ...strong];
   const toneAt = (interval) => pool.find((tone) => tone.interval === pitchClass(interval));
-  const { fifth } = harmony;
-  return [...new Set(pool.map((tone) => tone.interval))]
-    .flatMap((root) =>
-      TRIADS.map((triad) => ({
-        ...triad,
-        root,
-        tones: triad.intervals.map((i) => toneAt(root + i)),
-      }))
-    )
-    .filter(({ tones }) => tones.every(Boolean) && tones.some(isTension))
-    .filter(({ tones }) => fifth === DEGREES[5] || tones.includes(fifth));
+  return [...new Set(pool.map((tone) => tone.interval))].flatMap((root) =>
+    TRIADS.flatMap(({ intervals, quality, penalty }) => {
+      const tones = intervals.map((interval) => toneAt(root + interval));
+      if (!tones.every(Boolean) || !tones.some(isTension)) return [];
+      const left = leftTones(harmony, tones);
+      const unasked = tones.filter((tone) => strong.includes(tone) && !harmony.has(tone.id)).length;
+      // A triad on the chord's own root is no upper structure: over C7, Cm only sounds wrong.
+      if (!left || root === 0) return [];
+      const plain = tones.filter((tone) => !isTension(tone)).length;
+      const cost = penalty + UNASKED_COST * unasked + 2 * plain;
+      return [{ tones, left, details: { triad: { root, quality }, penalty: cost } }];
+    })
+  );
 }
 
 function shapesOf(harmony) {
   if (!harmony.seventh || !harmony.third) return [];
-  const named = colourTones(harmony);
-  const missing = ({ tones }) => named.filter((tone) => !tones.includes(tone)).length;
-  const lefts = rotations(harmony, withoutBass(harmony, guideTones(harmony)));
+  const missing = ({ tones, left }) =>
+    colourTones(harmony).filter((tone) => ![...tones, ...left].includes(tone)).length;
 
-  return leastBy(fittingTriads(harmony), missing).flatMap(({ root, quality, tones, penalty }) => {
-    const dark = tones.filter((tone) => DARK.includes(tone.id) && !named.includes(tone)).length;
-    const plain = tones.filter((tone) => !isTension(tone)).length;
-    const details = { triad: { root, quality }, penalty: penalty + 3 * dark + 2 * plain };
-    return lefts.flatMap((left) =>
-      rotations(harmony, tones).flatMap((right) => stackParts([0, ...left], right, 1, details))
-    );
-  });
+  return leastBy(fittingTriads(harmony), missing).flatMap(({ tones, left, details }) =>
+    rotations(harmony, withoutBass(harmony, left)).flatMap((under) =>
+      rotations(harmony, tones).flatMap((triad) => stackParts([0, ...under], triad, 1, details))
+    )
+  );
 }
 
 export const UPPER_STRUCTURE = { shapesOf, bass: [41, 59], top: [62, 86], idealTop: 71 };
