@@ -22,6 +22,7 @@ export {
   shortName,
 } from './theory/spelling.js';
 export { chordSymbol } from './theory/symbols.js';
+export { topNoteChoices } from './voicing/melody.js';
 export { editChord, plainTriad, shiftOctave } from './voicing/edit.js';
 export { DEFAULT_REACH, REACHES } from './voicing/hands.js';
 export { describeSteps, leadingOptions, leadVoices } from './voicing/leading.js';

@@ -2,12 +2,12 @@ import { createMemo } from '../memo.js';
 import { SPREADS } from '../theory/chordSpec.js';
 import { DEGREES, isTension, pitchClass } from '../theory/degrees.js';
 import { bassOf, harmonyOf, hasSlashBass, inversionCount } from '../theory/harmony.js';
-import { FAMILY_RULES, familyRows, shapeCost } from './familyRows.js';
+import { FAMILY_RULES, shapeCost } from './familyRows.js';
 import { rowsOf } from './lists.js';
-import { countMuddy, inRange, leastBy, sameNotes, topOf, transpose } from './measures.js';
+import { inRange, leastBy, movedRows, sameNotes, topOf } from './measures.js';
+import { rowsUnder } from './melody.js';
 import { FAMILIES } from './options.js';
 import { REACHES } from './hands.js';
-import { standardRows } from './standard.js';
 
 // With automatic inversions, each inversion offers only its best rows, to keep the search small.
 const ROWS_PER_INVERSION = 10;
@@ -33,27 +33,10 @@ function positionsOf(chord, options) {
     .map((_, inversion) => ({ ...chord, inversion }));
 }
 
-function moveRow(row, semitones) {
-  const notes = transpose(row.notes, semitones);
-  return { ...row, notes, muddy: countMuddy(notes) };
-}
-
-const onKeyboard = (rows) => rows.filter((row) => inRange(row.notes));
-
 function freeRows(chord, family, reach, limit) {
   const rows = rowsOf(chord, family, reach).slice(0, limit);
   if (family !== 'standard') return rows;
-  return [...rows, ...onKeyboard(rows.map((row) => moveRow(row, -12)))];
-}
-
-/** Every row that has, or by whole octaves can have, a melody note on top. */
-function rowsUnder(topNote, chord, family, reach) {
-  if (family !== 'standard') {
-    const rows = familyRows(chord, family, reach, { anywhere: true });
-    return rows.filter((row) => topOf(row.notes) === topNote);
-  }
-  const rows = standardRows(chord, reach).filter((r) => pitchClass(topOf(r.notes) - topNote) === 0);
-  return onKeyboard(rows.map((row) => moveRow(row, topNote - topOf(row.notes))));
+  return [...rows, ...movedRows(rows, -1)];
 }
 
 /** What a step may sound as. `seventh` is the pitch class that wants to fall, or -1. */

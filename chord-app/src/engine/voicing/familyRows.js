@@ -14,8 +14,8 @@ import {
   countFaults,
   countMuddy,
   HIGHEST_NOTE,
-  inRange,
   leastBy,
+  movedRows,
   spanOf,
   topOf,
   transpose,
@@ -100,9 +100,7 @@ function atHome(rows, { cleanestOnly }) {
 /** The rows moved by the octave shift, or by as much of it as leaves any row on the keyboard. */
 function shifted(rows, octaveShift) {
   if (octaveShift === 0) return rows;
-  const moved = rows
-    .map((row) => ({ ...row, notes: transpose(row.notes, 12 * octaveShift) }))
-    .filter((row) => inRange(row.notes));
+  const moved = movedRows(rows, octaveShift);
   return moved.length > 0 ? moved : shifted(rows, octaveShift - Math.sign(octaveShift));
 }
 

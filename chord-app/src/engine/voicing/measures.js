@@ -52,3 +52,10 @@ export function countFaults(shape, harmony) {
   }
   return faults;
 }
+
+/** Rows moved by whole octaves, without those that then leave the keyboard. */
+export const movedRows = (rows, octaves) =>
+  rows.flatMap((row) => {
+    const notes = transpose(row.notes, 12 * octaves);
+    return inRange(notes) ? [{ ...row, notes, muddy: countMuddy(notes) }] : [];
+  });
