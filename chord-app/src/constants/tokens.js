@@ -32,6 +32,9 @@ export const PIANO_COLORS = {
   label: '#475569',
 };
 
+// Keys of COLORS, for the marks under the keys.
+export const HAND_COLORS = { left: 'amber', right: 'teal' };
+
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 };
 
 export const RADIUS = { key: 6, sm: 8, md: 12, row: 14, lg: 16, panel: 20, pill: 24 };
@@ -54,8 +57,10 @@ export const FONTS = {
   musicBold: 'DejaVuSans-Bold',
 };
 
+export const MAX_FONT_SCALE = 1.5;
 export const TOUCH_TARGET = 44;
 export const WIDE_BREAKPOINT = 768;
+export const TALL_BREAKPOINT = 700;
 export const DIALOG_WIDTH = 400;
 export const READING_WIDTH = 640;
 export const PRESSED_OPACITY = 0.7;

@@ -1,0 +1,20 @@
+import { noteDegrees, noteNames } from '../engine';
+
+export const DOT = ' · ';
+
+export const spelledNotes = (chord, notes, options) => noteNames(chord, notes, options).join(' ');
+
+/** 'C4–G4' */
+export const rangeLabel = (chord, { rangeLow, rangeHigh }) =>
+  noteNames(chord, [rangeLow, rangeHigh], { octaves: true }).join('–');
+
+/** What sets a Voicing apart: its form, and the tones that it adds to the symbol or omits. */
+export function voicingRemarks(t, chord, { form, triad, added, omitted }) {
+  const addedDegrees = [...new Set(noteDegrees(chord, added))];
+  return [
+    form && t(`voicing.form.${form}`),
+    triad && t('voicing.triad', { symbol: triad }),
+    added.length > 0 && t('voicing.adds', { degrees: addedDegrees.join(', ') }),
+    omitted.length > 0 && t('voicing.omits', { degrees: omitted.join(', ') }),
+  ].filter(Boolean);
+}
