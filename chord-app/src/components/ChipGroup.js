@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../constants/tokens';
+import { useStableCallback } from '../utils/useStableCallback';
+import AppText from './AppText';
+import Chip from './Chip';
+
+/**
+ * One choice among `options`, or several if `selected` is an array. An option is
+ * `{ value, label, spoken?, locked?, disabled? }`. The chips wrap, fill `columns`, or `scroll`.
+ */
+export default function ChipGroup({
+  label,
+  hideLabel,
+  options,
+  selected,
+  onSelect,
+  columns,
+  scroll,
+  music,
+}) {
+  const { t } = useTranslation();
+  const select = useStableCallback(onSelect);
+  const several = Array.isArray(selected);
+  const chips = (
+    <View
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.chips, !scroll && styles.wrapped]}
+    >
+      {options.map(({ spoken, ...option }) => (
+        <Chip
+          key={option.value}
+          {...option}
+          spoken={option.locked ? t('common.locked', { label: spoken ?? option.label }) : spoken}
+          role={several ? 'checkbox' : 'radio'}
+          selected={several ? selected.includes(option.value) : selected === option.value}
+          music={music}
+          // Just too wide for one more column; the chips then grow to fill the row.
+          basis={columns && `${100 / (columns + 1)}%`}
+          onSelect={select}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <View style={styles.group}>
+      {!hideLabel && (
+        <AppText size="caption" color="muted">
+          {label}
+        </AppText>
+      )}
+      {scroll ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACE.xs },
+  chips: { flexDirection: 'row', gap: SPACE.xs },
+  wrapped: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/tokens';
+import { EXTENSIONS } from '../../engine';
+import { useScreenShape } from '../../utils/useScreenShape';
+import BasicControls from './BasicControls';
+import { MAIN_ALTERATIONS } from './chordOptions';
+import MoreControls from './MoreControls';
+import ShapeControls from './ShapeControls';
+import ToneChips from './ToneChips';
+
+/** Every control of a ChordSpec. `onChange` gets the changed fields, and `onShift` -1 or 1. */
+function ChordControls({ chord, onChange, onShift }) {
+  const { wide } = useScreenShape();
+  const column = [styles.column, wide && styles.half];
+  return (
+    <View style={[styles.column, wide && styles.columns]}>
+      <View style={column}>
+        <BasicControls chord={chord} onChange={onChange} />
+        <ToneChips field="extensions" tones={EXTENSIONS} chord={chord} onChange={onChange} />
+      </View>
+      <View style={column}>
+        <ToneChips field="alterations" tones={MAIN_ALTERATIONS} chord={chord} onChange={onChange} />
+        <ShapeControls chord={chord} onChange={onChange} onShift={onShift} />
+        <MoreControls chord={chord} onChange={onChange} />
+      </View>
+    </View>
+  );
+}
+
+export default memo(ChordControls);
+
+const styles = StyleSheet.create({
+  column: { gap: SPACE.sm },
+  columns: { flexDirection: 'row', gap: SPACE.xl },
+  half: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/tokens';
+import { inversionCount, MAX_INVERSION, SPREADS } from '../../engine';
+import { useLocks } from '../../stores/gate';
+import AppText from '../AppText';
+import ChipGroup from '../ChipGroup';
+import Stepper from '../Stepper';
+
+const INVERSIONS = Array.from({ length: MAX_INVERSION + 1 }, (_, inversion) => inversion);
+
+const signed = (number) => (number > 0 ? `+${number}` : `${number}`.replace('-', '−'));
+
+/** How a chord lies on the keys: its inversion, spread and octave. */
+export default function ShapeControls({ chord, onChange, onShift }) {
+  const { t } = useTranslation();
+  const locked = useLocks();
+  return (
+    <>
+      <ChipGroup
+        label={t('chord.inversion')}
+        columns={4}
+        options={INVERSIONS.map((value) => ({
+          value,
+          label: t(`inversion.${value}`),
+          locked: locked('inversion', value),
+          disabled: value >= inversionCount(chord),
+        }))}
+        selected={'bass' in chord ? null : chord.inversion}
+        onSelect={(inversion) => onChange({ inversion })}
+      />
+      <ChipGroup
+        label={t('chord.spread')}
+        columns={4}
+        options={SPREADS.map((value) => ({
+          value,
+          label: t(`spread.${value}`),
+          locked: locked('spread', value),
+        }))}
+        selected={chord.spread}
+        onSelect={(spread) => onChange({ spread })}
+      />
+      <View style={styles.octave}>
+        <AppText size="caption" color="muted">
+          {t('chord.octave')}
+        </AppText>
+        <Stepper label={t('chord.octave')} locked={locked('octaveShift', 1)} onStep={onShift}>
+          <AppText testID="octave" bold style={styles.value}>
+            {signed(chord.octaveShift)}
+          </AppText>
+        </Stepper>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  octave: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  value: { minWidth: SPACE.xl, textAlign: 'center' },
+});

@@ -1,0 +1,67 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { MAX_STEPS } from '../../constants/limits';
+import { SPACE } from '../../constants/tokens';
+import { MAX_CHART_LENGTH } from '../../engine';
+import { setChartDraft, useChartDraft } from '../../stores/chartDrafts';
+import { addChart } from '../../stores/stepEdits';
+import { excerpt } from '../../utils/typedText';
+import AppText from '../AppText';
+import Button from '../Button';
+import ErrorText from '../ErrorText';
+import Field from '../Field';
+
+const LINE_HEIGHT = 22;
+const MAX_LINES = 4;
+
+function ChartField({ progressionId, locked }) {
+  const { t } = useTranslation();
+  const text = useChartDraft(progressionId);
+  const [problem, setProblem] = useState(null);
+  const edit = (typed) => {
+    setChartDraft(progressionId, typed);
+    setProblem(null);
+  };
+  const add = () => {
+    const result = addChart(progressionId, text);
+    setProblem(result.problem);
+    if (!result.added) return;
+    edit('');
+    Keyboard.dismiss();
+  };
+  const lines = Math.min(MAX_LINES, Math.max(text.split('\n').length, Math.ceil(text.length / 20)));
+  const max = problem?.reason === 'tooMany' ? MAX_STEPS : MAX_CHART_LENGTH;
+  return (
+    <View style={styles.block}>
+      <AppText size="caption" color="muted">
+        {t('chart.label')}
+      </AppText>
+      <View style={styles.row}>
+        <Field
+          label={t('chart.label')}
+          placeholder="Dm7 G7 | Cmaj7"
+          music
+          multiline
+          invalid={problem}
+          value={text}
+          onChangeText={edit}
+          style={[styles.field, { height: (lines + 1) * LINE_HEIGHT }]}
+        />
+        <Button kind="primary" label={t('common.add')} locked={locked} onPress={add} />
+      </View>
+      <ErrorText>
+        {problem && t(`chart.${problem.reason}`, { text: excerpt(problem.text), max })}
+      </ErrorText>
+    </View>
+  );
+}
+
+export default memo(ChartField);
+
+const styles = StyleSheet.create({
+  block: { gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  field: { flex: 1, paddingVertical: 10, lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
+});

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SWING_PERCENT, TEMPO_BPM } from '../../constants/limits';
+import { STYLES } from '../../engine';
+import ChipGroup from '../ChipGroup';
+import SliderRow from '../SliderRow';
+
+function GrooveControls({ style, tempo, swing, locked, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChipGroup
+        label={t('designer.style')}
+        columns={STYLES.length}
+        options={STYLES.map((value) => ({ value, label: t(`style.${value}`), locked }))}
+        selected={style}
+        onSelect={(value) => onChange({ style: value })}
+      />
+      <SliderRow
+        label={t('designer.tempo')}
+        readout={t('designer.bpm', { tempo })}
+        range={TEMPO_BPM}
+        value={tempo}
+        locked={locked}
+        onChange={(value) => onChange({ tempo: value })}
+      />
+      <SliderRow
+        label={t('designer.swing')}
+        readout={t('common.percent', { value: swing })}
+        range={SWING_PERCENT}
+        value={swing}
+        locked={locked}
+        onChange={(value) => onChange({ swing: value })}
+      />
+    </>
+  );
+}
+
+export default memo(GrooveControls);

@@ -1,0 +1,68 @@
+import Metronome from 'lucide-react-native/icons/metronome';
+import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Square from 'lucide-react-native/icons/square';
+import Timer from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACE } from '../../constants/tokens';
+import { playProgression, stopSound, usePlaybackStore } from '../../stores/playbackStore';
+import AppText from '../AppText';
+import Button from '../Button';
+import BeatDots from './BeatDots';
+
+const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome, countIn: Timer };
+
+function TransportBar({ id, tempo, beatsPerBar, empty, locked, onChange, ...toggles }) {
+  const { t } = useTranslation();
+  const playing = usePlaybackStore((state) => state.playingId === id);
+  return (
+    <View style={styles.bar}>
+      <Button
+        iconOnly
+        kind="play"
+        icon={playing ? Square : Play}
+        label={t(playing ? 'designer.stop' : 'designer.play')}
+        disabled={empty}
+        onPress={() => (playing ? stopSound() : playProgression(id))}
+        style={styles.play}
+      />
+      <View style={styles.readout}>
+        <AppText size="small" color="teal" bold>
+          {t('designer.bpm', { tempo })}
+        </AppText>
+        <BeatDots count={beatsPerBar} />
+      </View>
+      {Object.entries(TOGGLE_ICONS).map(([field, icon]) => (
+        <Button
+          key={field}
+          iconOnly
+          role="switch"
+          aria-checked={toggles[field]}
+          kind={toggles[field] ? 'play' : 'transport'}
+          icon={icon}
+          label={t(`designer.${field}`)}
+          locked={locked}
+          onPress={() => onChange({ [field]: !toggles[field] })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default memo(TransportBar);
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    backgroundColor: COLORS.strip,
+  },
+  play: { width: SPACE.xxl, height: SPACE.xxl },
+  readout: { flex: 1, gap: SPACE.xs },
+});

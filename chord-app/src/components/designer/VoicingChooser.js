@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { exploreVoicings, noteNames, topNoteChoices } from '../../engine';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { spelledNotes } from '../../utils/voicingText';
+import ChipGroup from '../ChipGroup';
+import ErrorText from '../ErrorText';
+
+const AUTO = 'auto';
+
+/** Pins a step's voicing or its top note, or leaves either to voice-leading. */
+export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, onTopNote }) {
+  const { t } = useTranslation();
+  const reach = useSettingsStore((settings) => settings.reach);
+  const { chord, topNote } = step;
+  const { family, pinned, voicing, missedTopNote } = voiced;
+  const listed = useMemo(() => exploreVoicings(chord, { family, reach }), [chord, family, reach]);
+  const tops = useMemo(() => topNoteChoices(chord, { family, reach }), [chord, family, reach]);
+
+  // What sounded when the list was made comes first, so that one tap pins it. It stays there, so
+  // that the chips do not move while they are tried. A free user is shown no other.
+  const [first, setFirst] = useState(voiced);
+  const isListed = (id) => [first, ...listed].some((row) => row.voicing.id === id);
+  if (pinned ? !isListed(voicing.id) : first.voicing.id !== voicing.id) setFirst(voiced);
+  const rows = [first, ...listed.filter((row) => !locked && row.voicing.id !== first.voicing.id)];
+  const topChoices = topNote === null || tops.includes(topNote) ? tops : [topNote, ...tops];
+  const topName = (note) => noteNames(chord, [note], { octaves: true })[0];
+  const auto = { value: AUTO, label: t('step.auto'), locked };
+  return (
+    <>
+      <ChipGroup
+        label={t('step.pinVoicing')}
+        scroll
+        music
+        options={[
+          auto,
+          ...rows.map((row) => ({
+            value: row.voicing.id,
+            label: spelledNotes(row.chord, row.voicing.notes, { octaves: true }),
+            locked,
+          })),
+        ]}
+        selected={pinned ? voicing.id : AUTO}
+        onSelect={(id) =>
+          id === AUTO ? onUnpin() : onPin(rows.find((row) => row.voicing.id === id))
+        }
+      />
+      <ChipGroup
+        label={t('step.topNote')}
+        scroll
+        music
+        options={[auto, ...topChoices.map((value) => ({ value, label: topName(value), locked }))]}
+        selected={topNote ?? AUTO}
+        onSelect={(note) => onTopNote(note === AUTO ? null : note)}
+      />
+      <ErrorText>{missedTopNote && t('step.topMissed', { name: topName(topNote) })}</ErrorText>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
+import { chordSymbol } from '../../engine';
+import { DOT, rangeLabel, spelledNotes, voicingRemarks } from '../../utils/voicingText';
+import AppText from '../AppText';
+import Button from '../Button';
+import Tappable from '../Tappable';
+import MiniKeyboard from './MiniKeyboard';
+
+/** One Explorer row. `showSymbol` is for lists that mix inversions. */
+function VoicingRow({ row, isHome, isShown, showSymbol, showHands, low, high, onShow, onUse }) {
+  const { t } = useTranslation();
+  const { chord, voicing } = row;
+  const names = spelledNotes(chord, voicing.notes);
+  const details = [
+    showSymbol && chordSymbol(chord),
+    rangeLabel(chord, voicing),
+    isHome && t('explorer.home'),
+    ...voicingRemarks(t, chord, voicing),
+  ].filter(Boolean);
+  return (
+    <View testID="voicing" style={[styles.card, isShown && styles.shown]}>
+      <Tappable
+        aria-label={[names, ...details].join(', ')}
+        onPress={() => onShow(row)}
+        style={styles.body}
+      >
+        <AppText music bold>
+          {names}
+        </AppText>
+        <AppText size="caption" color="muted" music>
+          {details.join(DOT)}
+        </AppText>
+        <MiniKeyboard voicing={voicing} low={low} high={high} showHands={showHands} />
+      </Tappable>
+      <Button
+        kind={isShown ? 'primary' : 'quiet'}
+        label={t('explorer.use')}
+        aria-label={t('explorer.useNotes', { names })}
+        onPress={() => onUse(row)}
+        style={styles.use}
+      />
+    </View>
+  );
+}
+
+export default memo(VoicingRow);
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.raised,
+  },
+  shown: { borderColor: COLORS.lilac },
+  body: {
+    flex: 1,
+    gap: 2,
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+  },
+  use: { marginRight: SPACE.sm },
+});

@@ -1,0 +1,108 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import Page from '../components/Page';
+import DeleteDialog from '../components/progressions/DeleteDialog';
+import ProgressionCard from '../components/progressions/ProgressionCard';
+import ReadOnlyBanner from '../components/progressions/ReadOnlyBanner';
+import RenameDialog from '../components/progressions/RenameDialog';
+import { COLORS, READING_WIDTH, SPACE } from '../constants/tokens';
+import { passGate, useLocks } from '../stores/gate';
+import {
+  createProgression,
+  duplicateProgression,
+  openPiece,
+  useProgressionsStore,
+} from '../stores/progressionsStore';
+import { useScreenShape } from '../utils/useScreenShape';
+import { useStableCallback } from '../utils/useStableCallback';
+
+const DIALOGS = { rename: RenameDialog, delete: DeleteDialog };
+
+export default function ProgressionsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { wide } = useScreenShape();
+  const summaries = useProgressionsStore((state) => state.summaries);
+  const problem = useProgressionsStore((state) => state.problem);
+  const locked = useLocks()('editProgressions');
+  const [asking, setAsking] = useState(null);
+
+  const open = async (id) => {
+    if (id && (await openPiece(id))) navigation.navigate('Designer', { id });
+  };
+  const create = () => {
+    const id = navigation.isFocused() && createProgression();
+    if (id) navigation.navigate('Designer', { id });
+  };
+  const act = useStableCallback((action, summary) => {
+    if (action === 'open') open(summary.id);
+    else if (action === 'duplicate') duplicateProgression(summary.id);
+    else if (passGate('editProgressions')) setAsking({ Ask: DIALOGS[action], summary });
+  });
+
+  return (
+    <Page
+      title={t('tabs.Progressions')}
+      action={
+        <Button
+          kind="primary"
+          icon={Plus}
+          iconOnly={!wide}
+          label={t('progressions.new')}
+          locked={locked}
+          disabled={!summaries}
+          onPress={create}
+        />
+      }
+    >
+      {problem && <Banner message={t(`progressions.leftOut.${problem}`)} />}
+      {locked && summaries?.length > 0 && <ReadOnlyBanner />}
+      {!summaries && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={COLORS.teal}
+          style={styles.fill}
+        />
+      )}
+      {summaries?.length === 0 && (
+        <EmptyState message={t('progressions.empty')} hint={t('progressions.emptyHint')}>
+          <Button
+            kind="primary"
+            label={t('progressions.create')}
+            locked={locked}
+            onPress={create}
+          />
+        </EmptyState>
+      )}
+      {summaries?.length > 0 && (
+        <FlatList
+          data={summaries}
+          initialNumToRender={8}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+          renderItem={({ item }) => (
+            <ProgressionCard summary={item} locked={locked} onAction={act} />
+          )}
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {asking && <asking.Ask progression={asking.summary} onClose={() => setAsking(null)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  list: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    padding: SPACE.md,
+    gap: SPACE.sm,
+  },
+});

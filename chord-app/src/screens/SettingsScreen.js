@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../components/AppText';
+import Banner from '../components/Banner';
+import ChipGroup from '../components/ChipGroup';
+import SpellingChips from '../components/chord/SpellingChips';
+import Page from '../components/Page';
+import ReadingColumn from '../components/ReadingColumn';
+import LinkRow from '../components/settings/LinkRow';
+import Panel from '../components/settings/Panel';
+import PurchaseCode from '../components/settings/PurchaseCode';
+import SliderRow from '../components/SliderRow';
+import SwitchRow from '../components/SwitchRow';
+import { LANGUAGES } from '../constants/languages';
+import { VOLUME } from '../constants/limits';
+import { REACHES } from '../engine';
+import { chooseDefaultSpelling } from '../stores/chordStore';
+import { useEntitlementStore } from '../stores/entitlementStore';
+import { useLocks } from '../stores/gate';
+import {
+  changeSettings,
+  replaceUnreadableSettings,
+  useSettingsStore,
+} from '../stores/settingsStore';
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const settings = useSettingsStore();
+  const { status, purchaseCode } = useEntitlementStore();
+  const locked = useLocks();
+  const setter = (field) => (value) => changeSettings({ [field]: value });
+  const volumeRow = (field) => (
+    <SliderRow
+      label={t(`settings.${field}`)}
+      readout={t('common.percent', { value: Math.round(100 * settings[field]) })}
+      range={VOLUME}
+      value={settings[field]}
+      onChange={setter(field)}
+    />
+  );
+
+  return (
+    <Page title={t('tabs.Settings')}>
+      {settings.problem && (
+        <Banner
+          message={t('settings.unreadable')}
+          actionLabel={t('settings.replace')}
+          onAction={replaceUnreadableSettings}
+        />
+      )}
+      <ReadingColumn>
+        <Panel title={t('settings.display')}>
+          <ChipGroup
+            label={t('settings.language')}
+            columns={3}
+            options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
+            selected={settings.language}
+            onSelect={setter('language')}
+          />
+          <View style={styles.inline}>
+            <AppText size="small" style={styles.label}>
+              {t('settings.spelling')}
+            </AppText>
+            <SpellingChips spelling={settings.defaultSpelling} onSelect={chooseDefaultSpelling} />
+          </View>
+          <SwitchRow
+            label={t('settings.keyLabels')}
+            value={settings.showKeyLabels}
+            onChange={setter('showKeyLabels')}
+          />
+        </Panel>
+        <Panel title={t('settings.playing')}>
+          {volumeRow('pianoVolume')}
+          {volumeRow('metronomeVolume')}
+          <ChipGroup
+            label={t('settings.reach')}
+            columns={3}
+            options={REACHES.map((value) => ({
+              value,
+              label: t(`reach.${value}`),
+              locked: locked('reach', value),
+            }))}
+            selected={settings.reach}
+            onSelect={setter('reach')}
+          />
+        </Panel>
+        <Panel title="Pro">
+          <LinkRow
+            label={t('settings.status')}
+            value={t(`upgrade.status.${status}`)}
+            onPress={() => navigation.navigate('Upgrade')}
+          />
+          {purchaseCode && <PurchaseCode code={purchaseCode} />}
+        </Panel>
+        <Panel title={t('settings.about')}>
+          <LinkRow label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+          <LinkRow label={t('credits.title')} onPress={() => navigation.navigate('Credits')} />
+        </Panel>
+      </ReadingColumn>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+});
