@@ -40,7 +40,8 @@ async function readPurchaseCode(request) {
 // Hono's own handler prints the whole error, which could quote a purchase code.
 function answerError(error, context) {
   const refusal = error instanceof Refusal ? error : new Refusal(500, `Unexpected ${error.name}`);
-  if (refusal.status >= 500) console.error(`${refusal.status} ${refusal.message}`);
+  const hungUp = context.req.raw.signal.aborted;
+  if (refusal.status >= 500 && !hungUp) console.error(`${refusal.status} ${refusal.message}`);
   return context.json({ error: refusal.message }, refusal.status);
 }
 
