@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+
+import { fakeAudio } from '../../testing/fakes/expoAudio';
+import { control, launchApp, litKeys, press, settle, textOf, type } from '../../testing/launchApp';
+
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(() => Promise.reject(new Error('This device has no haptics'))),
+}));
+
+test('opens on C major, and builds and plays E minor', async () => {
+  await launchApp();
+  expect(textOf('symbol')).toEqual(['C']);
+  await press('E', 'min');
+  expect([textOf('symbol'), litKeys()]).toEqual([['Em'], [64, 67, 71]]);
+  expect(fakeAudio.audiblePlayers()).toHaveLength(0);
+  await press('Play');
+  expect(fakeAudio.audiblePlayers()).toHaveLength(1);
+});
+
+test('a key sounds on press-in, with a light haptic', async () => {
+  await launchApp();
+  fireEvent(control('A4'), 'pressIn');
+  await settle(100);
+  expect(fakeAudio.audiblePlayers()).toHaveLength(1);
+  expect(impactAsync).toHaveBeenCalledWith('light');
+});
+
+test('with Pro, alters, inverts and shifts a chord up to the end of the keyboard', async () => {
+  await launchApp({ pro: true });
+  await press('7', '♯9');
+  expect(screen.getByTestId('notes')).toHaveTextContent('C E G B♭ D♯');
+  expect(control('9')).toBeDisabled();
+  await type('Type a chord', ' f# ');
+  await press('1st', 'Increase: Octave', 'Increase: Octave');
+  expect(litKeys()).toEqual([82, 85, 90]);
+  expect(screen.getByText('That octave is out of range')).toBeOnTheScreen();
+});
+
+test('a symbol that cannot be read is named, and stays', async () => {
+  await launchApp();
+  await type('Type a chord', 'Cxyz');
+  expect(screen.getByText('Cannot read “Cxyz” as a chord.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Cxyz')).toBeOnTheScreen();
+});
+
+test('Use brings an Explorer row back to the Builder', async () => {
+  await launchApp({ pro: true });
+  await press('7', 'Explore voicings', 'Shell', 'Use C B♭ E');
+  expect(screen.getByLabelText('Type a chord')).toBeOnTheScreen();
+  expect(litKeys()).toEqual([48, 58, 64]);
+});
+
+test('a session that will not start shows the banner, and the visuals go on', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await launchApp();
+  fakeAudio.refusesSession = true;
+  await press('Play', 'D');
+  expect(screen.getByText('Sound unavailable')).toBeOnTheScreen();
+  expect(litKeys()).toEqual([62, 66, 69]);
+  expect(warn).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { parseMidi } from 'midi-file';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { fakeAudio } from '../../testing/fakes/expoAudio';
+import { fakeShareSheet } from '../../testing/fakes/expoSharing';
+import { SAVED_SONGS } from '../../testing/fixtures';
+import { launchApp, litKeys, press, settle, textOf, type } from '../../testing/launchApp';
+
+const G7_CARD = 'G7, 4 beats, moves 10 semitones';
+
+beforeEach(async () => {
+  await launchApp({ pro: true, storage: SAVED_SONGS });
+  await press('Progressions', 'Cadence');
+});
+
+test('adds chords from the Builder and from typed text', async () => {
+  await press('Add chord', 'A', 'min', 'Add to progression');
+  await type('Type chords', 'f g7 | %');
+  await press('Add');
+  const { steps } = JSON.parse(await AsyncStorage.getItem('steps:cadence'));
+  expect(textOf('card-symbol').slice(0, 6)).toEqual(['Dm7', 'G7', 'Cmaj7', 'Am', 'F', 'G7']);
+  expect(steps.map((step) => step.durationBeats)).toEqual([4, 4, 4, 4, 2, 2, 2, 2]);
+});
+
+test('a swipe up deletes a card, and Undo returns it to its place', async () => {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('swipe-cadence1'), [
+      { state: State.BEGAN, translationY: 0 },
+      { state: State.ACTIVE, translationY: -20 },
+      { state: State.END, translationY: -80 },
+    ])
+  );
+  await settle();
+  expect(textOf('card-symbol')).toEqual(['Dm7', 'Cmaj7']);
+  await press('Undo');
+  expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'Cmaj7']);
+});
+
+test('the sheet edits, moves and deletes a step', async () => {
+  await press(G7_CARD, '♭9', 'Move earlier');
+  expect(textOf('card-symbol')).toEqual(['G7(♭9)', 'Dm7', 'Cmaj7']);
+  await type('Length in beats', '17');
+  expect(screen.getByText('Use 0.5 to 16 beats, in steps of 0.5.')).toBeOnTheScreen();
+  await press('Delete');
+  expect(screen.queryByTestId('step-sheet')).toBeNull();
+  expect(textOf('card-symbol')).toEqual(['Dm7', 'Cmaj7']);
+});
+
+test('the playhead follows the sound, and leaving stops both', async () => {
+  await press('Play progression');
+  await settle(2400);
+  expect(screen.getByTestId('card-playing')).toHaveAccessibleName(G7_CARD);
+  expect(litKeys()).toEqual([55, 62, 65, 67, 71]);
+  expect(fakeAudio.audiblePlayers()).toHaveLength(1);
+  await press('Back');
+  expect(fakeAudio.audiblePlayers()).toHaveLength(0);
+});
+
+test('export opens the share sheet, and says so if it cannot', async () => {
+  await press('Export MIDI');
+  const [{ fileName, bytes }] = fakeShareSheet.offers;
+  const notes = parseMidi(bytes).tracks[1].filter(({ type: kind }) => kind === 'noteOn');
+  expect(fileName).toBe('Cadence.mid');
+  expect(notes.slice(0, 4).map((note) => note.noteNumber)).toEqual(litKeys());
+  fakeShareSheet.isBroken = true;
+  await press('Export MIDI');
+  expect(screen.getByText(/could not be shared/)).toBeOnTheScreen();
+});
+
+test('a failed write is shown, keeps the edit on screen, and can be tried again', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await press('Waltz');
+  expect(screen.getByText(/not saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Waltz' })).toBeChecked();
+  await press('Try again');
+  expect(screen.queryByText(/not saved/)).toBeNull();
+  expect(JSON.parse(await AsyncStorage.getItem('steps:cadence')).progression.style).toBe('waltz');
+});
