@@ -19,6 +19,7 @@ export default function ChipGroup({
   columns,
   scroll,
   music,
+  style,
 }) {
   const { t } = useTranslation();
   const select = useStableCallback(onSelect);
@@ -45,7 +46,7 @@ export default function ChipGroup({
     </View>
   );
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, style]}>
       {!hideLabel && (
         <AppText size="caption" color="muted">
           {label}

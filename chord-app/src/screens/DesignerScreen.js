@@ -71,11 +71,11 @@ export default function DesignerScreen({ navigation, route }) {
           <ReadingColumn>
             <ChartField progressionId={id} locked={locked} />
             <VoicingControl voicing={voicing} locked={locked} onChange={change} />
-            <GrooveControls {...{ style, tempo, swing, locked }} onChange={change} />
+            <GrooveControls {...{ style, tempo, swing, countIn, locked }} onChange={change} />
           </ReadingColumn>
           {editIndex < 0 && <PlayheadKeyboard piece={piece} restingId={editing.stepId} />}
           <TransportBar
-            {...{ id, tempo, beatsPerBar, loop, metronome, countIn, empty, locked }}
+            {...{ id, tempo, beatsPerBar, loop, metronome, empty, locked }}
             onChange={change}
           />
         </View>

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, FONTS, TYPE } from '../constants/tokens';
+import AppText from '../components/AppText';
+import TabScene from '../components/TabScene';
+import { COLORS } from '../constants/tokens';
 import BuilderScreen from './BuilderScreen';
 import ExplorerScreen from './ExplorerScreen';
 import ProgressionsScreen from './ProgressionsScreen';
@@ -22,17 +24,36 @@ const TABS = [
   ['Settings', SettingsScreen, Settings],
 ];
 
+const renderScene = ({ route, children }) => (
+  // The Explorer follows the Builder's chord, and out of sight would redraw on every tap there.
+  <TabScene routeKey={route.key} keepAlive={route.name !== 'Explorer'}>
+    {children}
+  </TabScene>
+);
+
+const renderLabel = ({ focused, children }) => (
+  <AppText
+    size="caption"
+    color={focused ? 'lilac' : 'muted'}
+    allowFontScaling={false}
+    style={styles.label}
+  >
+    {children}
+  </AppText>
+);
+
 export default function HomeTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={renderScene}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: COLORS.lilac,
         tabBarInactiveTintColor: COLORS.muted,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: renderLabel,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
@@ -52,10 +73,6 @@ export default function HomeTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: {
-    fontFamily: FONTS.regular,
-    fontSize: TYPE.caption,
-    lineHeight: 15,
-    marginHorizontal: -4,
-  },
+  // Takes back the tab's padding, which the longest names need on a small phone.
+  label: { alignSelf: 'stretch', marginHorizontal: -5, textAlign: 'center' },
 });

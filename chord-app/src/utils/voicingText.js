@@ -2,7 +2,11 @@ import { noteDegrees, noteNames } from '../engine';
 
 export const DOT = ' · ';
 
-export const spelledNotes = (chord, notes, options) => noteNames(chord, notes, options).join(' ');
+export const spelledNotes = (chord, notes, options) => noteNames(chord, notes, options).join('  ');
+
+/** A long symbol, with invisible places to wrap between its parts and not inside them. */
+export const wrappable = (symbol) =>
+  symbol.length > 11 ? symbol.replace(/,/g, ',\u200b').replace(/[(/]/g, '\u200b$&') : symbol;
 
 /** 'C4–G4' */
 export const rangeLabel = (chord, { rangeLow, rangeHigh }) =>

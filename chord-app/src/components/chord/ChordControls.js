@@ -18,10 +18,17 @@ function ChordControls({ chord, onChange, onShift }) {
     <View style={[styles.column, wide && styles.columns]}>
       <View style={column}>
         <BasicControls chord={chord} onChange={onChange} />
-        <ToneChips field="extensions" tones={EXTENSIONS} chord={chord} onChange={onChange} />
       </View>
       <View style={column}>
-        <ToneChips field="alterations" tones={MAIN_ALTERATIONS} chord={chord} onChange={onChange} />
+        <View style={styles.tones}>
+          <ToneChips field="extensions" tones={EXTENSIONS} chord={chord} onChange={onChange} />
+          <ToneChips
+            field="alterations"
+            tones={MAIN_ALTERATIONS}
+            chord={chord}
+            onChange={onChange}
+          />
+        </View>
         <ShapeControls chord={chord} onChange={onChange} onShift={onShift} />
         <MoreControls chord={chord} onChange={onChange} />
       </View>
@@ -34,5 +41,6 @@ export default memo(ChordControls);
 const styles = StyleSheet.create({
   column: { gap: SPACE.sm },
   columns: { flexDirection: 'row', gap: SPACE.xl },
+  tones: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
   half: { flex: 1 },
 });

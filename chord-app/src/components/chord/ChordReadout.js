@@ -7,7 +7,7 @@ import { COLORS, SPACE } from '../../constants/tokens';
 import { chordSymbol } from '../../engine';
 import { playChord, prepareChord } from '../../stores/playbackStore';
 import { useScreenShape } from '../../utils/useScreenShape';
-import { DOT, spelledNotes, voicingRemarks } from '../../utils/voicingText';
+import { DOT, spelledNotes, voicingRemarks, wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Button from '../Button';
 
@@ -31,7 +31,7 @@ export default function ChordReadout({ chord, voicing, children }) {
     <View style={styles.readout}>
       <View style={styles.texts}>
         <AppText testID="symbol" size={symbolSize(symbol, tall)} music bold>
-          {symbol}
+          {wrappable(symbol)}
         </AppText>
         <View style={styles.line}>
           <AppText testID="notes" size="small" color="teal" music style={styles.shrinks}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
 import { blockedTones, withSigns } from '../../engine';
 import { useLocks } from '../../stores/gate';
 import ChipGroup from '../ChipGroup';
@@ -15,6 +16,7 @@ export default function ToneChips({ field, tones, chord, onChange }) {
       label={t(`chord.${field}`)}
       music
       columns={tones.length}
+      style={{ flexGrow: tones.length, minWidth: tones.length * (TOUCH_TARGET + SPACE.xs) }}
       options={tones.map((value) => ({
         value,
         label: withSigns(`${value}`),

@@ -5,8 +5,9 @@ import { SWING_PERCENT, TEMPO_BPM } from '../../constants/limits';
 import { STYLES } from '../../engine';
 import ChipGroup from '../ChipGroup';
 import SliderRow from '../SliderRow';
+import SwitchRow from '../SwitchRow';
 
-function GrooveControls({ style, tempo, swing, locked, onChange }) {
+function GrooveControls({ style, tempo, swing, countIn, locked, onChange }) {
   const { t } = useTranslation();
   return (
     <>
@@ -32,6 +33,12 @@ function GrooveControls({ style, tempo, swing, locked, onChange }) {
         value={swing}
         locked={locked}
         onChange={(value) => onChange({ swing: value })}
+      />
+      <SwitchRow
+        label={t('designer.countIn')}
+        value={countIn}
+        locked={locked}
+        onChange={(value) => onChange({ countIn: value })}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
 import { passGate } from '../../stores/gate';
 import { usePlaybackStore } from '../../stores/playbackStore';
+import { wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Tappable from '../Tappable';
 import SwipeAway from './SwipeAway';
@@ -77,7 +78,7 @@ function StepCard({
             maxFontSizeMultiplier={1.15}
             style={styles.centred}
           >
-            {symbol}
+            {wrappable(symbol)}
           </AppText>
           <AppText size="caption" color={faint} maxFontSizeMultiplier={1.15}>
             {length}

@@ -2,7 +2,6 @@ import Metronome from 'lucide-react-native/icons/metronome';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Square from 'lucide-react-native/icons/square';
-import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import AppText from '../AppText';
 import Button from '../Button';
 import BeatDots from './BeatDots';
 
-const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome, countIn: Timer };
+const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome };
 
 function TransportBar({ id, tempo, beatsPerBar, empty, locked, onChange, ...toggles }) {
   const { t } = useTranslation();
