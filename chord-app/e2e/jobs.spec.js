@@ -1,0 +1,105 @@
+// Whole jobs, from launch to result, as the people that the app is for would do them.
+import { readMidi } from './support/midi.js';
+import { expect, test } from './support/test.js';
+
+test('a free user compares the voicings of five triads', async ({ app }) => {
+  await app.open();
+  const triads = [
+    ['C', 'maj', 'C G E'],
+    ['A', 'min', 'A E C'],
+    ['B', 'dim', 'B F D'],
+    ['E♭', 'aug', 'E♭ B G'],
+    ['D', 'sus4', 'D A G'],
+  ];
+  for (const [root, quality, third] of triads) {
+    await app.choice(root).tap();
+    await app.choice(quality).tap();
+    await app.button('Explore voicings').tap();
+    await app.rows.nth(1).tap();
+    await expect(app.notes).toHaveText(new RegExp(`^${root} .* ${root}$`));
+    await app.button(`Use ${third}`).tap();
+    await expect(app.heading('Builder')).toBeVisible();
+    await expect(app.notes).toHaveText(third);
+  }
+  await app.restart();
+  await expect(app.symbol).toHaveText('Dsus4');
+});
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: { width: 1024, height: 768 } });
+
+  test('a teacher shows the shell and rootless voicings of a ii–V–I', async ({ app }) => {
+    await app.open({ pro: true });
+    await app.tab('Progressions');
+    await app.button('Create').tap();
+    await app.typeChart('dm7 g7 cmaj7');
+    await app.unfold('Voicing');
+    const lessons = {
+      Shell: [
+        [50, 53, 60],
+        [43, 53, 59],
+        [48, 52, 59],
+      ],
+      Rootless: [
+        [50, 53, 57, 60, 64],
+        [43, 53, 57, 59, 64],
+        [48, 52, 55, 59, 62],
+      ],
+    };
+    for (const [family, voicings] of Object.entries(lessons)) {
+      await app.choice(family).tap();
+      for (const [index, notes] of voicings.entries()) {
+        await app.editCard(index);
+        await app.button('Play').tap();
+        expect(await app.litKeys()).toEqual(notes);
+        await expect(app.byId('step-sheet').getByTestId('left-hand')).toBeInViewport();
+      }
+      await app.button('Done').tap();
+    }
+  });
+});
+
+test('a producer types, smooths, pins, loops, edits and exports a song', async ({ app, page }) => {
+  const a = 'Bbmaj7 G7 | Cm7 F7 | Dm7 G7b9 | Cm7 F7 | Fm7 Bb7 | Ebmaj7 Ab7 | Cm7 F7 | Bb6';
+  const bridge = 'D7 | % | G7 | % | C7 | % | F7 | %';
+  await app.open({ pro: true });
+  await app.tab('Progressions');
+  await app.button('New').tap();
+  await app.button('Rename: Progression 1').tap();
+  await app.field('Name').fill('Rhythm changes');
+  await app.button('Save').tap();
+  await app.typeChart([a, a, bridge, a].join('\n'));
+  await app.unfold('Voicing');
+  await app.choice('Two hands').tap();
+  await app.choice('Smooth').tap();
+
+  const pins = [];
+  for (const index of [0, 1]) {
+    await app.editCard(index);
+    await page.getByRole('radiogroup', { name: 'Pin a voicing' }).getByRole('radio').nth(2).tap();
+    await expect(app.cards.nth(index)).toHaveAccessibleName(/pinned/);
+    pins.push(await app.litKeys());
+  }
+  await app.button('Done').tap();
+
+  await app.toggle('Loop').tap();
+  const swing = page.getByRole('slider', { name: 'Swing' });
+  await swing.tap();
+  const swingPercent = Number(await swing.getAttribute('aria-valuenow'));
+  expect(swingPercent).toBeGreaterThan(25);
+  await app.button('Play progression').tap();
+  await app.editCard(2);
+  await app.tone('9').tap();
+  await app.field('Length in beats').fill('1,5');
+  await app.button('Done').tap();
+  await expect(app.button('Stop')).toBeVisible();
+
+  const { fileName, bytes } = await app.exportMidi();
+  const { strikes, endTicks } = readMidi(bytes);
+  expect(fileName).toBe('Rhythm changes.mid');
+  expect(strikes).toHaveLength(53);
+  expect(strikes.slice(0, 2).map(([, notes]) => notes)).toEqual(pins);
+  expect(strikes[2][1].map((note) => note % 12)).toContain(2);
+  expect(strikes[3][0]).toBe(5.5 * 480 + Math.round(0.8 * swingPercent));
+  expect(endTicks[1]).toBe((32 * 4 - 0.5) * 480);
+});

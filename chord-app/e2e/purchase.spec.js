@@ -1,0 +1,77 @@
+// The release build against the real backend, which runs over fake stores.
+import { BACKEND_URL, ENTITLEMENT_KEY, proRecord, startBackend } from './support/pro.js';
+import { expect, test } from './support/test.js';
+
+let backend;
+test.beforeEach(async () => (backend = await startBackend()));
+test.afterEach(() => backend?.stop());
+
+async function restore(app, code) {
+  await app.field('Purchase code').fill(code);
+  await app.button('Restore').tap();
+}
+
+test('a code restores Pro, which then lasts with the backend down', async ({ app, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.open();
+  await app.tone('9').tap();
+  await expect(app.text('$4.99, once')).toBeVisible();
+  await restore(app, 'ABCD-1234');
+  await expect(app.text('Code not recognised')).toBeVisible();
+  await restore(app, `  ${backend.purchaseCode} \n`);
+  await expect(app.text('Pro is active')).toBeVisible();
+  await expect(app.symbol).toHaveText('C');
+
+  const { purchaseCode } = backend;
+  await backend.stop();
+  backend = null;
+  await app.restart();
+  await app.tone('9').tap();
+  await expect(app.symbol).toHaveText('Cadd9');
+  await app.tab('Settings');
+  await app.button('Copy purchase code').tap();
+  expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe(purchaseCode);
+});
+
+test('the web says where to buy, and takes no TEST code', async ({ app }) => {
+  await app.open();
+  await app.tone('9').tap();
+  await app.button('Buy').tap();
+  await expect(app.text(app.words.upgrade.notice.buyOnPhone)).toBeVisible();
+  await restore(app, 'TEST-1234');
+  await expect(app.text('Code not recognised')).toBeVisible();
+});
+
+test('a backend that never answers shows a spinner, and then gives up', async ({ app, page }) => {
+  await app.open();
+  await page.route(`${BACKEND_URL}/pro/verify`, () => {});
+  await app.tone('9').tap();
+  await expect(app.text('$4.99, once')).toBeVisible();
+  await restore(app, backend.purchaseCode);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(app.text('Connection needed to purchase')).toBeVisible({ timeout: 20000 });
+  await expect(app.field('Purchase code')).toHaveValue(backend.purchaseCode);
+});
+
+test('a refund leaves progressions playable, and read-only', async ({ app }) => {
+  await app.open({ songs: [{ chart: 'Dm7 G7' }] });
+  await app.tone('9').tap();
+  await restore(app, backend.purchaseCode);
+  await app.tab('Settings');
+  backend.refund();
+  await app.page.getByRole('button', { name: /^Status/ }).tap();
+  await expect(app.text(app.words.upgrade.notice.refunded)).toBeVisible();
+  await app.button('Close').tap();
+
+  await app.openSong();
+  await expect(app.text(app.words.progressions.readOnly)).toBeVisible();
+  await app.button('Play progression').tap();
+  await expect(app.byId('card-playing')).toContainText('G7');
+});
+
+test('an entitlement that was edited counts as free', async ({ app }) => {
+  const edited = { ...JSON.parse(proRecord()), purchaseCode: 'G1.someone-else' };
+  await app.open({ storage: { [ENTITLEMENT_KEY]: JSON.stringify(edited) } });
+  await app.tab('Settings');
+  await expect(app.text('Free')).toBeVisible();
+});

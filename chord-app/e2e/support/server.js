@@ -1,0 +1,3 @@
+import { serve } from './site.js';
+
+serve(process.argv[2]);
