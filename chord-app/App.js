@@ -3,7 +3,6 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import CrashGuard from './src/components/CrashGuard';
@@ -23,10 +22,10 @@ const FONT_FILES = {
 };
 
 preventAutoHideAsync();
+const fontsLoaded = loadAsync(FONT_FILES).catch(console.warn);
 
 /** All that the first screen needs, so that no lock, language or font changes under the user. */
-const loadEssentials = () =>
-  Promise.all([loadEntitlement(), loadSettings(), loadAsync(FONT_FILES).catch(console.warn)]);
+const loadEssentials = () => Promise.all([fontsLoaded, loadEntitlement(), loadSettings()]);
 
 export default function App() {
   const [ready, setReady] = useState(false);
@@ -44,13 +43,11 @@ export default function App() {
 
   return (
     <CrashGuard>
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider>
-          <StatusBar style="light" />
-          {ready && <RootStack />}
-          <Toast />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider style={styles.root}>
+        <StatusBar style="light" />
+        {ready && <RootStack />}
+        <Toast />
+      </SafeAreaProvider>
     </CrashGuard>
   );
 }

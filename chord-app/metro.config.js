@@ -13,9 +13,11 @@ config.cacheVersion = [
 
 // Every release bundle passes here, including those that Xcode and Gradle ask for.
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entries, options, ...rest) => {
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
   if (!options.dev) checkReleaseSettings(process.env);
-  return getTransformOptions(entries, options, ...rest);
+  const defaults = await getTransformOptions(entries, options, ...rest);
+  // A module runs when it is first used, which keeps most of them out of the launch.
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: true } };
 };
 
 module.exports = config;

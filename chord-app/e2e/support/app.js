@@ -35,8 +35,8 @@ export function driveApp(page, language = 'en') {
     cards: byId(/^card(-playing)?$/),
     cardSymbols: byId('card-symbol'),
 
-    /** Opens the app on a new install that has Pro, `settings`, `songs` or raw `storage`. */
-    async open({ pro, settings, songs, storage } = {}) {
+    /** Makes an install that has Pro, `settings`, `songs` or raw `storage`. */
+    async install({ pro, settings, songs, storage } = {}) {
       const entries = {
         ...(pro && { [ENTITLEMENT_KEY]: proRecord() }),
         ...(settings && settingsRecord(settings)),
@@ -45,6 +45,10 @@ export function driveApp(page, language = 'en') {
       };
       await page.goto('/metadata.json');
       await page.evaluate((all) => Object.assign(localStorage, all) && null, entries);
+    },
+
+    async open(stored) {
+      await app.install(stored);
       await app.restart();
     },
 

@@ -30,9 +30,9 @@ export default function ChipGroup({
       aria-label={label}
       style={[styles.chips, !scroll && styles.wrapped]}
     >
-      {options.map(({ spoken, ...option }) => (
+      {options.map(({ spoken, ...option }, index) => (
         <Chip
-          key={option.value}
+          key={index}
           {...option}
           spoken={option.locked ? t('common.locked', { label: spoken ?? option.label }) : spoken}
           role={several ? 'checkbox' : 'radio'}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SPACE } from '../constants/tokens';
+import { COLORS, HEADER_HEIGHT, SPACE } from '../constants/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import StatusBanners from './StatusBanners';
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderBottomWidth: 2,

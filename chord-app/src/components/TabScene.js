@@ -1,14 +1,23 @@
 import { useNavigationState } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Takes a tab that is not selected out of the layout, and so out of the keyboard's focus order. */
-export default function TabScene({ routeKey, keepAlive, children }) {
+import { AFTER_LAUNCH_MS } from '../constants/limits';
+
+/** A tab's content. It is built in the background after launch, so that the tab opens at once. */
+export default function TabScene({ routeKey, children }) {
   const selected = useNavigationState(({ routes, index }) => routes[index].key === routeKey);
-  return (
-    <View style={selected ? styles.shown : styles.hidden}>
-      {(selected || keepAlive) && children}
-    </View>
-  );
+  const [built, setBuilt] = useState(selected);
+  if (selected && !built) setBuilt(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setBuilt(true)), AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <View style={[styles.scene, !selected && styles.hidden]}>{built && children}</View>;
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  // Browsers then keep its layout but skip it when painting and tabbing. Phones detach it anyway.
+  hidden: { contentVisibility: 'hidden' },
+});

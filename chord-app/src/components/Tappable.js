@@ -1,9 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET } from '../constants/tokens';
+import { pressOnRelease } from '../utils/pressOnRelease';
 
 /** What every control is made of: large enough for a thumb, and dimmed when pressed or disabled. */
 export default function Tappable({ style, disabled, ...props }) {
+  const isPlainTap = !disabled && !props.onLongPress && !props.onPressIn;
   return (
     <Pressable
       role="button"
@@ -14,6 +16,7 @@ export default function Tappable({ style, disabled, ...props }) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(isPlainTap && pressOnRelease(props.onPress))}
       {...props}
     />
   );

@@ -7,3 +7,6 @@ export const DURATION_BEATS = { min: 0.5, max: 16, step: 0.5 };
 export const VOLUME = { min: 0, max: 1, step: 0.05 };
 
 export const UNDO_MS = 5000;
+
+// When work that launch has no need of begins: clear of the first paint and the piano's loading.
+export const AFTER_LAUNCH_MS = 1000;

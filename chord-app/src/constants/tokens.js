@@ -28,7 +28,7 @@ export const PIANO_COLORS = {
   hairline: 'rgba(251, 191, 36, 0.5)',
   backdrop: ['#0a121e', '#1e293b'],
   white: ['#fffff8', '#f3f1e5'],
-  black: ['#222222', '#050505'],
+  black: '#222222',
   label: '#475569',
 };
 
@@ -58,6 +58,7 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 1.5;
+export const HEADER_HEIGHT = 56;
 export const TOUCH_TARGET = 44;
 export const WIDE_BREAKPOINT = 768;
 export const TALL_BREAKPOINT = 700;

@@ -1,24 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../components/Button';
-import ChordControls from '../components/chord/ChordControls';
-import ChordReadout from '../components/chord/ChordReadout';
-import Keyboard61 from '../components/chord/Keyboard61';
+import BuilderBody from '../components/chord/BuilderBody';
 import SymbolField from '../components/chord/SymbolField';
 import ErrorText from '../components/ErrorText';
 import Page from '../components/Page';
 import ProgressionPicker from '../components/progressions/ProgressionPicker';
 import { SPACE } from '../constants/tokens';
-import { changeChord, shiftChord, useCurrentChord } from '../stores/chordStore';
 import { passGate, useLocks } from '../stores/gate';
 import { addCurrentChord } from '../stores/stepEdits';
 
 /** The Builder tab, or with an `insertInto` progression the Designer's way to add a chord. */
 export default function BuilderScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { chord, voicing } = useCurrentChord();
   const locked = useLocks();
   const [error, setError] = useState(null);
   const [picking, setPicking] = useState(false);
@@ -36,11 +32,7 @@ export default function BuilderScreen({ navigation, route }) {
       action={<SymbolField error={error} onError={setError} />}
     >
       <ErrorText style={styles.error}>{error}</ErrorText>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
-        <ChordControls chord={chord} onChange={changeChord} onShift={shiftChord} />
-      </ScrollView>
-      <ChordReadout chord={chord} voicing={voicing} />
-      <Keyboard61 chord={chord} voicing={voicing} />
+      <BuilderBody />
       <View style={styles.actions}>
         <Button
           label={t('builder.explore')}
@@ -67,7 +59,6 @@ export default function BuilderScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   error: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  controls: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   actions: {
     flexDirection: 'row',
     gap: SPACE.sm,

@@ -1,14 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import Button from '../components/Button';
 import ChartField from '../components/designer/ChartField';
 import DesignerPage from '../components/designer/DesignerPage';
 import GrooveControls from '../components/designer/GrooveControls';
 import PlayheadKeyboard from '../components/designer/PlayheadKeyboard';
-import { CARD_HEIGHT } from '../components/designer/StepCard';
+import { TIMELINE_HEIGHT } from '../components/designer/StepCard';
 import StepSheet from '../components/designer/StepSheet';
 import StepStrip from '../components/designer/StepStrip';
 import TransportBar from '../components/designer/TransportBar';
@@ -20,42 +21,39 @@ import { COLORS, SPACE } from '../constants/tokens';
 import { passGate, useLocks } from '../stores/gate';
 import { stopSound } from '../stores/playbackStore';
 import { changeProgression } from '../stores/progressionsStore';
-import { useVoicedPiece } from '../stores/voicedSteps';
+import { usePiece } from '../stores/voicedSteps';
 
 export default function DesignerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const piece = useVoicedPiece(id);
   const locked = useLocks()('editProgressions');
-  const [editing, setEditing] = useState({ stepId: null, open: false });
-  const openStep = useCallback((stepId) => setEditing({ stepId, open: true }), []);
-  const closeStep = useCallback(() => setEditing(({ stepId }) => ({ stepId, open: false })), []);
-  const change = useCallback((changes) => changeProgression(id, changes), [id]);
+  const [stepId, setStepId] = useState(null);
+  const [editing, setEditing] = useState(false);
+  const progression = usePiece(id, ({ progression: { updatedAt, ...fields } }) => fields);
+  const empty = usePiece(id, ({ steps }) => steps.length === 0);
+  const stepExists = usePiece(id, ({ steps }) => steps.some((step) => step.id === stepId));
   useEffect(() => navigation.addListener('beforeRemove', () => stopSound()), [navigation]);
-  if (!piece) return null;
-
-  const { progression, steps } = piece;
-  const { style, tempo, swing, loop, metronome, countIn, beatsPerBar, voicing } = progression;
-  const empty = steps.length === 0;
-  const editIndex = editing.open ? steps.findIndex((step) => step.id === editing.stepId) : -1;
   // A step that is deleted closes its sheet for good, so Undo does not bring the sheet back.
-  if (editing.open && editIndex < 0) closeStep();
+  if (editing && !stepExists) setEditing(false);
+  if (!progression) return null;
+
+  const change = (changes) => changeProgression(id, changes);
+  const openStep = (opened) => {
+    setStepId(opened);
+    setEditing(true);
+  };
   const insert = () =>
     passGate('editProgressions') && navigation.navigate('InsertChord', { insertInto: id });
 
   return (
-    <View style={styles.screen}>
+    <GestureHandlerRootView style={styles.fill}>
       <DesignerPage progression={progression} empty={empty} onBack={navigation.goBack}>
-        {locked && <ReadOnlyBanner />}
+        {locked && !editing && <ReadOnlyBanner />}
         <View style={styles.timeline}>
           {empty ? (
             <EmptyState message={t('designer.addFirst')} hint={t('designer.addHint')} />
           ) : (
-            <StepStrip
-              piece={piece}
-              selectedId={editing.open ? editing.stepId : null}
-              onOpen={openStep}
-            />
+            <StepStrip id={id} selectedId={editing ? stepId : null} onOpen={openStep} />
           )}
           <Button
             iconOnly
@@ -66,35 +64,32 @@ export default function DesignerScreen({ navigation, route }) {
             onPress={insert}
           />
         </View>
-        {/* The sheet covers these, so they leave the way for screen readers too. */}
-        <View style={[styles.screen, editIndex >= 0 && styles.covered]}>
+        {/* The sheet covers these, so they get out of the way of screen readers too. */}
+        <View style={editing ? styles.covered : styles.fill}>
           <ReadingColumn>
             <ChartField progressionId={id} locked={locked} />
-            <VoicingControl voicing={voicing} locked={locked} onChange={change} />
-            <GrooveControls {...{ style, tempo, swing, countIn, locked }} onChange={change} />
+            <VoicingControl voicing={progression.voicing} locked={locked} onChange={change} />
+            <GrooveControls progression={progression} locked={locked} onChange={change} />
           </ReadingColumn>
-          {editIndex < 0 && <PlayheadKeyboard piece={piece} restingId={editing.stepId} />}
-          <TransportBar
-            {...{ id, tempo, beatsPerBar, loop, metronome, empty, locked }}
-            onChange={change}
-          />
+          {!editing && <PlayheadKeyboard id={id} restingId={stepId} />}
+          <TransportBar progression={progression} empty={empty} locked={locked} onChange={change} />
         </View>
       </DesignerPage>
-      {editIndex >= 0 && (
-        <StepSheet piece={piece} index={editIndex} locked={locked} onClose={closeStep} />
+      {editing && (
+        <StepSheet id={id} stepId={stepId} locked={locked} onClose={() => setEditing(false)} />
       )}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   covered: { display: 'none' },
   timeline: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
-    minHeight: CARD_HEIGHT + SPACE.md,
+    minHeight: TIMELINE_HEIGHT,
     paddingRight: SPACE.sm,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,

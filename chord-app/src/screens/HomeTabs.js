@@ -3,11 +3,9 @@ import Layers from 'lucide-react-native/icons/layers';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import PianoIcon from 'lucide-react-native/icons/piano';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import AppText from '../components/AppText';
+import TabButton from '../components/TabButton';
 import TabScene from '../components/TabScene';
 import { COLORS } from '../constants/tokens';
 import BuilderScreen from './BuilderScreen';
@@ -16,63 +14,45 @@ import ProgressionsScreen from './ProgressionsScreen';
 import SettingsScreen from './SettingsScreen';
 
 const Tabs = createBottomTabNavigator();
-const BAR_HEIGHT = 54;
-const TABS = [
-  ['Builder', BuilderScreen, PianoIcon],
-  ['Explorer', ExplorerScreen, Layers],
-  ['Progressions', ProgressionsScreen, ListMusic],
-  ['Settings', SettingsScreen, Settings],
-];
+const ICONS = { Builder: PianoIcon, Explorer: Layers, Progressions: ListMusic, Settings };
 
-const renderScene = ({ route, children }) => (
-  // The Explorer follows the Builder's chord, and out of sight would redraw on every tap there.
-  <TabScene routeKey={route.key} keepAlive={route.name !== 'Explorer'}>
-    {children}
-  </TabScene>
-);
+const renderScene = ({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>;
 
-const renderLabel = ({ focused, children }) => (
-  <AppText
-    size="caption"
-    color={focused ? 'lilac' : 'muted'}
-    allowFontScaling={false}
-    style={styles.label}
-  >
-    {children}
-  </AppText>
+// The stock bar cuts "Progressions" short on a small phone, and redraws whole at every change.
+const renderBar = ({ state, navigation, insets }) => (
+  <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    {state.routes.map(({ name }, index) => (
+      <TabButton
+        key={name}
+        name={name}
+        icon={ICONS[name]}
+        selected={index === state.index}
+        onSelect={navigation.navigate}
+      />
+    ))}
+  </View>
 );
 
 export default function HomeTabs() {
-  const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      tabBar={renderBar}
       screenLayout={renderScene}
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: COLORS.lilac,
-        tabBarInactiveTintColor: COLORS.muted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabel: renderLabel,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-      }}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
-      {TABS.map(([name, screen, Icon]) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={screen}
-          options={{
-            title: t(`tabs.${name}`),
-            tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
-          }}
-        />
-      ))}
+      <Tabs.Screen name="Builder" component={BuilderScreen} />
+      <Tabs.Screen name="Explorer" component={ExplorerScreen} />
+      <Tabs.Screen name="Progressions" component={ProgressionsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }
 
 const styles = StyleSheet.create({
-  // Takes back the tab's padding, which the longest names need on a small phone.
-  label: { alignSelf: 'stretch', marginHorizontal: -5, textAlign: 'center' },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+    backgroundColor: COLORS.panel,
+  },
 });

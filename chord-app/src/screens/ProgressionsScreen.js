@@ -21,13 +21,14 @@ import {
 } from '../stores/progressionsStore';
 import { useScreenShape } from '../utils/useScreenShape';
 import { useStableCallback } from '../utils/useStableCallback';
+import { useWhileFocused } from '../utils/useWhileFocused';
 
 const DIALOGS = { rename: RenameDialog, delete: DeleteDialog };
 
 export default function ProgressionsScreen({ navigation }) {
   const { t } = useTranslation();
   const { wide } = useScreenShape();
-  const summaries = useProgressionsStore((state) => state.summaries);
+  const summaries = useWhileFocused(useProgressionsStore((state) => state.summaries));
   const problem = useProgressionsStore((state) => state.problem);
   const locked = useLocks()('editProgressions');
   const [asking, setAsking] = useState(null);

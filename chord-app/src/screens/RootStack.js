@@ -7,10 +7,12 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AFTER_LAUNCH_MS } from '../constants/limits';
 import { COLORS } from '../constants/tokens';
 import { useGateStore } from '../stores/gate';
 import ArticleScreen from './ArticleScreen';
 import BuilderScreen from './BuilderScreen';
+import { getDesigner, prefetchDesigner } from './designerLoader';
 import ExplorerScreen from './ExplorerScreen';
 import HomeTabs from './HomeTabs';
 import UpgradeScreen from './UpgradeScreen';
@@ -27,12 +29,13 @@ const THEME = {
   },
 };
 
-// The Designer brings the sheet and the draggable list, which launch has no need of.
-const loadDesigner = () => require('./DesignerScreen').default;
-
 export default function RootStack() {
   const navigation = useNavigationContainerRef();
   useEffect(() => useGateStore.subscribe(() => navigation.navigate('Upgrade')), [navigation]);
+  useEffect(() => {
+    const timer = setTimeout(prefetchDesigner, AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
@@ -40,7 +43,7 @@ export default function RootStack() {
         {/* Swiping back from the edge would fight with dragging the timeline and the keyboard. */}
         <Stack.Screen
           name="Designer"
-          getComponent={loadDesigner}
+          getComponent={getDesigner}
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="InsertChord" component={BuilderScreen} />

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { NEEDS_PRO } from '../constants/gating';
 import { DEFAULT_REACH, exploreVoicings, familiesFor, homeVoicing, plainTriad } from '../engine';
+import { rangeOf } from '../utils/keyLayout';
 import { changesFromSymbol, gatedFields, keepsVoicing, tryEdit, tryShift } from './chordEdits';
 import { hasPro, passGate, useIsPro } from './gate';
 import { changeSettings, inSpelling, useSettingsStore } from './settingsStore';
@@ -91,6 +92,13 @@ export function useExplorer(chord) {
   return useMemo(() => {
     const all = exploreVoicings(chord, { family, reach });
     const rows = all.filter(({ voicing }) => pro || !NEEDS_PRO.voicingRank(voicing.rank));
-    return { families, family, rows, lockedCount: all.length - rows.length };
+    return {
+      families,
+      family,
+      rows,
+      lockedCount: all.length - rows.length,
+      homeId: family === 'standard' ? homeVoicing(chord).id : null,
+      range: rangeOf(rows.map((row) => row.voicing)),
+    };
   }, [chord, families, family, reach, pro]);
 }

@@ -26,6 +26,12 @@ export function playProgression(id) {
   SoundService.play(songOf(pieceOf(id)), { onPosition: setState, onEnd: () => setState(STOPPED) });
 }
 
+/** Sounds one step's voicing, unless the progression is playing and will get to it. */
+export function auditionStep(id, stepId) {
+  const { steps, voicings } = songOf(pieceOf(id));
+  if (!getState().playingId) playChord(voicings[steps.findIndex((step) => step.id === stepId)]);
+}
+
 useProgressionsStore.subscribe(({ pieces }, before) => {
   const { playingId } = getState();
   if (!playingId || pieces[playingId] === before.pieces[playingId]) return;

@@ -89,6 +89,10 @@ export function moveStep(id, from, to) {
   return savePiece({ ...pieceOf(id), steps });
 }
 
+/** Moves a step one place earlier (-1) or later (1). */
+export const nudgeStep = (id, stepId, direction) =>
+  moveStep(id, indexOf(id, stepId), indexOf(id, stepId) + direction);
+
 export function deleteStep(id, stepId) {
   const index = indexOf(id, stepId);
   const step = pieceOf(id).steps[index];

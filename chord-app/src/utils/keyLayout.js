@@ -1,4 +1,4 @@
-import { isBlackKey } from '../engine';
+import { isBlackKey, LOWEST_NOTE } from '../engine';
 
 // Positions along a keyboard, in widths of a white key.
 
@@ -26,3 +26,30 @@ export const rangeOf = (voicings) => [
   Math.min(...voicings.map((voicing) => voicing.rangeLow)),
   Math.max(...voicings.map((voicing) => voicing.rangeHigh)),
 ];
+
+// Few widths, so that the keys keep their size from one chord to the next.
+const KEY_WIDTHS = [28, 22, 18, 14];
+
+/** The left and right edges of a range of notes on the 61-key keyboard. */
+function edgesOf([low, high]) {
+  const last = keyBox(high, LOWEST_NOTE);
+  return [keyBox(low, LOWEST_NOTE).left, last.left + last.width];
+}
+
+/** The widest keys with which a range fits a view. A tablet gets all 61. */
+export function keyWidthFor(range, viewWidth) {
+  const whole = viewWidth / WHITE_KEY_COUNT;
+  if (whole >= KEY_WIDTHS[2]) return whole;
+  const [left, right] = edgesOf(range);
+  const fitting = KEY_WIDTHS.find((width) => (right - left) * width <= viewWidth);
+  return Math.max(fitting ?? KEY_WIDTHS.at(-1), whole);
+}
+
+/** Where to scroll for the first of `ranges` that fits. If that is in view, `scrollX` will do. */
+export function scrollToShow(ranges, { keyWidth, viewWidth, scrollX }) {
+  const spans = ranges.map((range) => edgesOf(range).map((edge) => edge * keyWidth));
+  const [left, right] = spans.find(([from, to]) => to - from <= viewWidth) ?? spans.at(-1);
+  if (scrollX !== null && left >= scrollX && right <= scrollX + viewWidth) return scrollX;
+  const furthest = keyWidth * WHITE_KEY_COUNT - viewWidth;
+  return Math.max(0, Math.min(furthest, Math.round((left + right - viewWidth) / 2)));
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
@@ -11,7 +10,7 @@ import ShapeControls from './ShapeControls';
 import ToneChips from './ToneChips';
 
 /** Every control of a ChordSpec. `onChange` gets the changed fields, and `onShift` -1 or 1. */
-function ChordControls({ chord, onChange, onShift }) {
+export default function ChordControls({ chord, onChange, onShift }) {
   const { wide } = useScreenShape();
   const column = [styles.column, wide && styles.half];
   return (
@@ -35,8 +34,6 @@ function ChordControls({ chord, onChange, onShift }) {
     </View>
   );
 }
-
-export default memo(ChordControls);
 
 const styles = StyleSheet.create({
   column: { gap: SPACE.sm },

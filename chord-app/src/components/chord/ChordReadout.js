@@ -7,6 +7,7 @@ import { COLORS, SPACE } from '../../constants/tokens';
 import { chordSymbol } from '../../engine';
 import { playChord, prepareChord } from '../../stores/playbackStore';
 import { useScreenShape } from '../../utils/useScreenShape';
+import { useStrike } from '../../utils/useStrike';
 import { DOT, spelledNotes, voicingRemarks, wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -23,6 +24,7 @@ export default function ChordReadout({ chord, voicing, children }) {
   const { tall } = useScreenShape();
   const symbol = chordSymbol(chord);
   const remarks = voicingRemarks(t, chord, voicing).join(DOT);
+  const strike = useStrike(() => playChord(voicing.notes));
   useEffect(() => {
     prepareChord(voicing.notes);
   }, [voicing.notes]);
@@ -49,7 +51,7 @@ export default function ChordReadout({ chord, voicing, children }) {
         kind="play"
         icon={Play}
         label={t('common.play')}
-        onPress={() => playChord(voicing.notes)}
+        {...strike}
         style={styles.play}
       />
       {children}

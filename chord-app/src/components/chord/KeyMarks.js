@@ -23,7 +23,7 @@ export default function KeyMarks({ voicing, labels, showHands, keyWidth, keyHeig
     const { black, centre } = box(note);
     return (
       <View
-        key={note}
+        key={index}
         style={[
           styles.labelBox,
           { left: centre * keyWidth - LABEL_BOX / 2, top: footOf(note) - LABEL_ROOM },

@@ -4,42 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PIANO_COLORS, SPACE } from '../../constants/tokens';
-import {
-  HIGHEST_NOTE,
-  isBlackKey,
-  keyName,
-  LOWEST_NOTE,
-  noteDegrees,
-  noteNames,
-  pitchName,
-} from '../../engine';
+import { noteDegrees, noteNames } from '../../engine';
 import { useLocks } from '../../stores/gate';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { keyBox, notesBetween, WHITE_KEY_COUNT } from '../../utils/keyLayout';
+import { keyWidthFor, scrollToShow, WHITE_KEY_COUNT } from '../../utils/keyLayout';
 import { useScreenShape } from '../../utils/useScreenShape';
+import { useStableCallback } from '../../utils/useStableCallback';
 import KeyMarks, { HANDS_HEIGHT } from './KeyMarks';
-import PianoKey from './PianoKey';
+import PianoKeys from './PianoKeys';
 
-const NOTES = notesBetween(LOWEST_NOTE, HIGHEST_NOTE);
 const MIDDLE_C = 60;
-// Few widths, so that the keys keep their size from one chord to the next.
-const KEY_WIDTHS = [32, 24, 18, 14];
-// Narrower keys have no room for a name.
-const LABELLED_WIDTH = 18;
-
-const centreOf = (note) => keyBox(note, LOWEST_NOTE).centre;
-
-function keyWidthFor([low, high], viewWidth) {
-  const keys = centreOf(high) - centreOf(low) + 1;
-  const fitting = KEY_WIDTHS.find((width) => keys * width <= viewWidth) ?? KEY_WIDTHS.at(-1);
-  const whole = viewWidth / WHITE_KEY_COUNT;
-  return whole >= KEY_WIDTHS[1] ? whole : Math.max(fitting, whole);
-}
-
-function restingLabel(note, keyWidth) {
-  if (isBlackKey(note) || keyWidth < LABELLED_WIDTH) return null;
-  return (note % 12 === 0 && keyWidth > LABELLED_WIDTH ? keyName : pitchName)(note, 'flat');
-}
 
 /**
  * The 61 keys, scrolled to a chord's `voicing`, if there is one. The keys narrow to show all of
@@ -51,39 +25,43 @@ export default function Keyboard61({ chord, voicing, range, compact }) {
   const [viewWidth, setViewWidth] = useState(windowWidth);
   const showLabels = useSettingsStore((settings) => settings.showKeyLabels);
   const detailed = !useLocks()('handsAndDegrees');
-  const scroller = useRef(null);
-
   const own = voicing ? [voicing.rangeLow, voicing.rangeHigh] : [MIDDLE_C, MIDDLE_C];
   const keyWidth = keyWidthFor(range ?? own, viewWidth);
   const keyHeight = tall && !compact ? 120 : 92;
-  const fits = ([low, high]) => (centreOf(high) - centreOf(low) + 1) * keyWidth <= viewWidth;
-  const [low, high] = range && fits(range) ? range : own;
-  const x = Math.max(0, ((centreOf(low) + centreOf(high)) / 2) * keyWidth - viewWidth / 2);
-  const scrollToChord = () => scroller.current?.scrollTo({ x, animated: false });
-  useEffect(scrollToChord, [x, voicing?.id]);
 
-  const names = voicing ? noteNames(chord, voicing.notes, { octaves: true }) : [];
-  const spoken = (note, index) => {
-    if (index < 0) return keyName(note, chord?.spelling);
-    const role = t(index === 0 ? 'keyboard.bass' : 'keyboard.tone', { name: names[index] });
-    const hand = voicing.hands.left.includes(note) ? 'left' : 'right';
-    return detailed ? `${role}, ${t(`keyboard.${hand}`)}` : role;
+  const scroller = useRef(null);
+  const scrollX = useRef(null);
+  const showChord = useStableCallback(() => {
+    const x = scrollToShow([range ?? own, own], { keyWidth, viewWidth, scrollX: scrollX.current });
+    if (x === scrollX.current) return;
+    scrollX.current = x;
+    scroller.current.scrollTo({ x, animated: false });
+  });
+  useEffect(showChord, [showChord, voicing?.id]);
+  // New sizes, or coming back into view, leave the last scroll position meaningless.
+  const recentre = () => {
+    scrollX.current = null;
+    showChord();
+  };
+  const measure = ({ nativeEvent: { layout } }) => {
+    if (layout.width === 0) return;
+    setViewWidth(layout.width);
+    recentre();
   };
 
   return (
-    <LinearGradient
-      colors={PIANO_COLORS.backdrop}
-      role="group"
-      aria-label={t('keyboard.label')}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewWidth(layout.width)}
-    >
+    <View role="group" aria-label={t('keyboard.label')} style={styles.case}>
+      <LinearGradient colors={PIANO_COLORS.backdrop} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={PIANO_COLORS.white} style={[styles.ivory, { height: keyHeight }]} />
       <ScrollView
         ref={scroller}
         horizontal
+        bounces={false}
         showsHorizontalScrollIndicator={false}
-        onLayout={scrollToChord}
-        onContentSizeChange={scrollToChord}
-        style={styles.case}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (scrollX.current = nativeEvent.contentOffset.x)}
+        onLayout={measure}
+        onContentSizeChange={recentre}
       >
         <View
           style={{
@@ -92,18 +70,13 @@ export default function Keyboard61({ chord, voicing, range, compact }) {
           }}
         >
           <View style={[styles.keys, { height: keyHeight }]}>
-            {NOTES.map((note) => {
-              const index = voicing?.notes.indexOf(note) ?? -1;
-              return (
-                <PianoKey
-                  key={note}
-                  note={note}
-                  lit={index >= 0}
-                  spoken={spoken(note, index)}
-                  label={showLabels && index < 0 ? restingLabel(note, keyWidth) : null}
-                />
-              );
-            })}
+            <PianoKeys
+              chord={chord}
+              voicing={voicing}
+              keyWidth={keyWidth}
+              showLabels={showLabels}
+              showHands={detailed}
+            />
           </View>
           {voicing && (
             <KeyMarks
@@ -116,11 +89,12 @@ export default function Keyboard61({ chord, voicing, range, compact }) {
           )}
         </View>
       </ScrollView>
-    </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  case: { flexGrow: 0, borderTopWidth: 1, borderTopColor: PIANO_COLORS.hairline },
-  keys: { zIndex: 0, backgroundColor: PIANO_COLORS.case },
+  case: { borderTopWidth: 1, borderTopColor: PIANO_COLORS.hairline },
+  ivory: { position: 'absolute', left: 0, right: 0 },
+  keys: { zIndex: 0 },
 });

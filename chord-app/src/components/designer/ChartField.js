@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ import Field from '../Field';
 const LINE_HEIGHT = 22;
 const MAX_LINES = 4;
 
-function ChartField({ progressionId, locked }) {
+export default function ChartField({ progressionId, locked }) {
   const { t } = useTranslation();
   const text = useChartDraft(progressionId);
   const [problem, setProblem] = useState(null);
@@ -57,8 +57,6 @@ function ChartField({ progressionId, locked }) {
     </View>
   );
 }
-
-export default memo(ChartField);
 
 const styles = StyleSheet.create({
   block: { gap: SPACE.xs },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SWING_PERCENT, TEMPO_BPM } from '../../constants/limits';
@@ -7,7 +6,8 @@ import ChipGroup from '../ChipGroup';
 import SliderRow from '../SliderRow';
 import SwitchRow from '../SwitchRow';
 
-function GrooveControls({ style, tempo, swing, countIn, locked, onChange }) {
+export default function GrooveControls({ progression, locked, onChange }) {
+  const { style, tempo, swing, countIn } = progression;
   const { t } = useTranslation();
   return (
     <>
@@ -43,5 +43,3 @@ function GrooveControls({ style, tempo, swing, countIn, locked, onChange }) {
     </>
   );
 }
-
-export default memo(GrooveControls);

@@ -1,22 +1,17 @@
-import { useMemo } from 'react';
-
 import { usePlaybackStore } from '../../stores/playbackStore';
+import { usePiece, voicedSteps } from '../../stores/voicedSteps';
 import { rangeOf } from '../../utils/keyLayout';
 import Keyboard61 from '../chord/Keyboard61';
 
 /** The keyboard of the sounding step, or at rest of the step last opened, or of the first. */
-export default function PlayheadKeyboard({ piece: { steps, voiced }, restingId }) {
+export default function PlayheadKeyboard({ id, restingId }) {
   const stepId = usePlaybackStore((state) => state.stepId) ?? restingId;
-  const range = useMemo(
-    () => (voiced.length > 0 ? rangeOf(voiced.map(({ voicing }) => voicing)) : null),
-    [voiced]
-  );
-  const shown =
-    voiced[
-      Math.max(
-        0,
-        steps.findIndex((step) => step.id === stepId)
-      )
-    ];
-  return <Keyboard61 chord={shown?.chord} voicing={shown?.voicing} range={range} />;
+  const { steps, voiced } = usePiece(id, (piece) => ({
+    steps: piece.steps,
+    voiced: voicedSteps(piece),
+  }));
+  if (steps.length === 0) return <Keyboard61 />;
+  const range = rangeOf(voiced.map((each) => each.voicing));
+  const { chord, voicing } = voiced[steps.findIndex((step) => step.id === stepId)] ?? voiced[0];
+  return <Keyboard61 chord={chord} voicing={voicing} range={range} />;
 }

@@ -6,8 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
+import { chordSymbol, noteNames } from '../../engine';
 import { passGate } from '../../stores/gate';
 import { usePlaybackStore } from '../../stores/playbackStore';
+import { deleteStep } from '../../stores/stepEdits';
+import { useStep } from '../../stores/voicedSteps';
 import { wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Tappable from '../Tappable';
@@ -16,28 +19,31 @@ import SwipeAway from './SwipeAway';
 const CARD_WIDTH = 84;
 const GAP_WIDTH = 22;
 export const CELL_WIDTH = GAP_WIDTH + CARD_WIDTH;
-export const CARD_HEIGHT = 92;
+const CARD_HEIGHT = 92;
+export const TIMELINE_HEIGHT = CARD_HEIGHT + 2 * SPACE.sm;
 
 const LONG_PRESS_MS = 300;
 
 const symbolSize = ({ length }) => (length > 8 ? 'caption' : length > 6 ? 'small' : 'body');
 
-/** One step of the timeline, after the semitones `moved` to reach it. */
-function StepCard({
-  id,
-  symbol,
-  beats,
-  moved,
-  topName,
-  pinned,
-  missed,
-  selected,
-  onOpen,
-  ...swipe
-}) {
+const faceOf = ({ step, voiced }) => ({
+  symbol: chordSymbol(voiced.chord),
+  beats: step.durationBeats,
+  moved: voiced.moved,
+  pinned: voiced.pinned,
+  missed: voiced.missedTopNote,
+  topName: step.topNote && noteNames(voiced.chord, [step.topNote], { octaves: true })[0],
+});
+
+/** One step of the timeline, after the semitones moved to reach it. It follows its own edits. */
+function StepCard({ progressionId, id, selected, onOpen, listPan, lifted }) {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
   const playing = usePlaybackStore((state) => state.stepId === id);
+  const face = useStep(progressionId, id, faceOf);
+  if (!face) return null;
+
+  const { symbol, beats, moved, pinned, missed, topName } = face;
   const length = t('designer.beats', { count: beats });
   const spoken = [
     symbol,
@@ -60,7 +66,12 @@ function StepCard({
       >
         {moved}
       </AppText>
-      <SwipeAway id={id} {...swipe}>
+      <SwipeAway
+        id={id}
+        listPan={listPan}
+        lifted={lifted}
+        onSwipe={() => deleteStep(progressionId, id)}
+      >
         <Tappable
           testID={playing ? 'card-playing' : 'card'}
           aria-label={spoken.filter(Boolean).join(', ')}

@@ -1,85 +1,41 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Trash from 'lucide-react-native/icons/trash';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import Check from 'lucide-react-native/icons/check';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '../../constants/tokens';
-import { playChord, usePlaybackStore } from '../../stores/playbackStore';
-import { pieceOf } from '../../stores/progressionsStore';
-import {
-  changeStep,
-  changeStepChord,
-  deleteStep,
-  moveStep,
-  pinStep,
-  setTopNote,
-  shiftStep,
-  unpinStep,
-} from '../../stores/stepEdits';
-import { voicedSteps } from '../../stores/voicedSteps';
-import { useStableCallback } from '../../utils/useStableCallback';
+import { COLORS } from '../../constants/tokens';
+import { useStep } from '../../stores/voicedSteps';
 import Button from '../Button';
-import ChordControls from '../chord/ChordControls';
-import DurationField from './DurationField';
-import VoicingChooser from './VoicingChooser';
+import ChordReadout from '../chord/ChordReadout';
+import Keyboard61 from '../chord/Keyboard61';
+import StepControls from './StepControls';
 
-/** The controls of the step at `index`. Every change applies at once. */
-export default function StepEditor({ piece: { progression, steps, voiced }, index, locked }) {
+/** What the sheet holds: a step as it sounds, over the controls that change it. */
+export default function StepEditor({ id, stepId, locked, onClose }) {
   const { t } = useTranslation();
-  const { id } = progression;
-  const step = steps[index];
-  const changeChord = useStableCallback((changes) => changeStepChord(id, step.id, changes));
-  const shift = useStableCallback((direction) => shiftStep(id, step.id, direction));
-  // A voicing is chosen by ear, unless the progression is already sounding.
-  const heard = (edit) => (choice) => {
-    if (!edit(id, step.id, choice) || usePlaybackStore.getState().playingId) return;
-    playChord(voicedSteps(pieceOf(id))[index].voicing.notes);
-  };
-  const moveButton = (offset, icon, label) => (
-    <Button
-      iconOnly
-      icon={icon}
-      label={t(label)}
-      locked={locked}
-      disabled={!steps[index + offset]}
-      onPress={() => moveStep(id, index, index + offset)}
-    />
-  );
+  const { bottom } = useSafeAreaInsets();
+  const place = useStep(id, stepId, (all) => all);
+  // The card, symbol and keys answer an edit first; the many chips follow a frame later.
+  const settled = useDeferredValue(place);
+  if (!place || !settled) return null;
+  const { chord, voicing } = place.voiced;
   return (
-    <View style={styles.editor}>
-      <View style={styles.actions}>
-        {moveButton(-1, ArrowLeft, 'step.moveEarlier')}
-        {moveButton(1, ArrowRight, 'step.moveLater')}
-        <Button
-          kind="danger"
-          icon={Trash}
-          label={t('common.delete')}
-          locked={locked}
-          onPress={() => deleteStep(id, step.id)}
-          style={styles.last}
-        />
-      </View>
-      <DurationField
-        beats={step.durationBeats}
-        locked={locked}
-        onChange={(durationBeats) => changeStep(id, step.id, { durationBeats })}
-      />
-      <VoicingChooser
-        step={step}
-        voiced={voiced[index]}
-        locked={locked}
-        onPin={heard(pinStep)}
-        onUnpin={heard(unpinStep)}
-        onTopNote={heard(setTopNote)}
-      />
-      <ChordControls chord={step.chord} onChange={changeChord} onShift={shift} />
+    <View testID="step-sheet" role="dialog" aria-label={t('step.title')} style={styles.editor}>
+      <ChordReadout chord={chord} voicing={voicing}>
+        <Button iconOnly kind="primary" icon={Check} label={t('common.done')} onPress={onClose} />
+      </ChordReadout>
+      <Keyboard61 chord={chord} voicing={voicing} compact />
+      <BottomSheetScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
+        <StepControls id={id} place={settled} locked={locked} />
+      </BottomSheetScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  editor: { padding: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  last: { marginLeft: 'auto' },
-});
+const styles = StyleSheet.create({ editor: { flex: 1, backgroundColor: COLORS.page } });

@@ -1,30 +1,21 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, RADIUS } from '../../constants/tokens';
+import { COLORS, HEADER_HEIGHT, RADIUS } from '../../constants/tokens';
 import { onBackButton } from '../../services/backButton';
 import { useScreenShape } from '../../utils/useScreenShape';
-import Button from '../Button';
-import ChordReadout from '../chord/ChordReadout';
-import Keyboard61 from '../chord/Keyboard61';
+import { TIMELINE_HEIGHT } from './StepCard';
 import StepEditor from './StepEditor';
 
-const HEADER_HEIGHT = 56;
-const TIMELINE_HEIGHT = 108;
-
 /** The editor of one step. Where there is room it leaves the timeline in view, to move along it. */
-export default function StepSheet({ piece, index, locked, onClose }) {
-  const { t } = useTranslation();
+export default function StepSheet({ id, stepId, locked, onClose }) {
   const { height, tall } = useScreenShape();
   const insets = useSafeAreaInsets();
   const sheetHeight = height - insets.top - HEADER_HEIGHT - (tall ? TIMELINE_HEIGHT : 0);
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
-  const { chord, voicing } = piece.voiced[index];
   useFocusEffect(useCallback(() => onBackButton(onClose), [onClose]));
 
   return (
@@ -41,19 +32,7 @@ export default function StepSheet({ piece, index, locked, onClose }) {
       backgroundComponent={Background}
       onClose={onClose}
     >
-      <View testID="step-sheet" role="dialog" aria-label={t('step.title')} style={styles.sheet}>
-        <ChordReadout chord={chord} voicing={voicing}>
-          <Button iconOnly kind="primary" icon={Check} label={t('common.done')} onPress={onClose} />
-        </ChordReadout>
-        <Keyboard61 chord={chord} voicing={voicing} compact />
-        <BottomSheetScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
-        >
-          <StepEditor key={piece.steps[index].id} piece={piece} index={index} locked={locked} />
-        </BottomSheetScrollView>
-      </View>
+      <StepEditor id={id} stepId={stepId} locked={locked} onClose={onClose} />
     </BottomSheet>
   );
 }
@@ -67,7 +46,6 @@ const Handle = () => (
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 
 const styles = StyleSheet.create({
-  sheet: { flex: 1, backgroundColor: COLORS.page },
   background: {
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,

@@ -5,21 +5,21 @@ import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { SPACE } from '../../constants/tokens';
-import { chordSymbol, noteNames } from '../../engine';
 import FeedbackService from '../../services/FeedbackService';
 import { usePlaybackStore } from '../../stores/playbackStore';
-import { deleteStep, moveStep } from '../../stores/stepEdits';
+import { moveStep } from '../../stores/stepEdits';
+import { usePiece } from '../../stores/voicedSteps';
 import { useScreenShape } from '../../utils/useScreenShape';
 import { useStableCallback } from '../../utils/useStableCallback';
 import StepCard, { CELL_WIDTH } from './StepCard';
 import { useScrollBlock } from './useScrollBlock';
 
 const cellLayout = (_, index) => ({ length: CELL_WIDTH, offset: CELL_WIDTH * index, index });
-const idOf = (step) => step.id;
+const asKey = (stepId) => stepId;
 
 /** The timeline: scroll it, long-press and drag a card, or swipe one up. It follows the playhead. */
-export default function StepStrip({ piece, selectedId, onOpen }) {
-  const { progression, steps, voiced } = piece;
+export default function StepStrip({ id, selectedId, onOpen }) {
+  const stepIds = usePiece(id, ({ steps }) => steps.map((step) => step.id));
   const { width } = useScreenShape();
   const box = useRef(null);
   const list = useRef(null);
@@ -32,11 +32,11 @@ export default function StepStrip({ piece, selectedId, onOpen }) {
   useScrollBlock(box, lifted);
 
   const showStep = useStableCallback((stepId) => {
-    const index = steps.findIndex((step) => step.id === stepId);
+    const index = stepIds.indexOf(stepId);
     const offset = Math.max(0, (index + 1) * CELL_WIDTH - width / 2);
     if (index >= 0) list.current?.scrollToOffset({ offset, animated: false });
   });
-  const selectedIndex = steps.findIndex((step) => step.id === selectedId);
+  const selectedIndex = stepIds.indexOf(selectedId);
   useEffect(() => showStep(selectedId), [showStep, selectedId, selectedIndex]);
   // Following the playhead must not pull the timeline from under a finger or an open editor.
   const held = useRef(false);
@@ -49,37 +49,24 @@ export default function StepStrip({ piece, selectedId, onOpen }) {
   );
 
   // Chords added at the end come into view.
-  const known = useRef(steps);
+  const known = useRef(stepIds);
   const showAdded = () => {
     const before = known.current;
-    known.current = steps;
-    const appended = steps.length > before.length && steps[before.length - 1] === before.at(-1);
-    if (appended) showStep(steps[before.length].id);
+    known.current = stepIds;
+    if (stepIds[before.length - 1] === before.at(-1)) showStep(stepIds[before.length]);
   };
 
-  const remove = useStableCallback((stepId) => deleteStep(progression.id, stepId));
-  const drop = useStableCallback(({ from, to }) => {
-    if (moveStep(progression.id, from, to)) FeedbackService.tap();
-  });
-  const renderCard = ({ item, index }) => {
-    const { chord, moved, pinned, missedTopNote } = voiced[index];
-    return (
-      <StepCard
-        id={item.id}
-        symbol={chordSymbol(chord)}
-        beats={item.durationBeats}
-        moved={moved}
-        topName={item.topNote && noteNames(chord, [item.topNote], { octaves: true })[0]}
-        pinned={pinned}
-        missed={missedTopNote}
-        selected={item.id === selectedId}
-        listPan={listPan}
-        lifted={lifted}
-        onOpen={onOpen}
-        onSwipe={remove}
-      />
-    );
-  };
+  const drop = ({ from, to }) => moveStep(id, from, to) && FeedbackService.tap();
+  const renderCard = ({ item }) => (
+    <StepCard
+      progressionId={id}
+      id={item}
+      selected={item === selectedId}
+      listPan={listPan}
+      lifted={lifted}
+      onOpen={onOpen}
+    />
+  );
   const hold = () => (held.current = true);
   const release = () => (held.current = false);
 
@@ -95,8 +82,8 @@ export default function StepStrip({ piece, selectedId, onOpen }) {
         ref={list}
         testID="timeline"
         horizontal
-        data={steps}
-        keyExtractor={idOf}
+        data={stepIds}
+        keyExtractor={asKey}
         renderItem={renderCard}
         getItemLayout={cellLayout}
         initialNumToRender={Math.ceil(width / CELL_WIDTH)}

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 const SLOP = 12;
 const DELETE_DISTANCE = 48;
 
-/** Calls `onSwipe(id)` when its card is swiped up. `lifted` is true while a card is dragged. */
+/** Calls `onSwipe` when its card is swiped up. `lifted` is true while a card is dragged. */
 export default function SwipeAway({ id, listPan, lifted, onSwipe, children }) {
   const y = useSharedValue(0);
   const swipe = useMemo(
@@ -22,8 +22,7 @@ export default function SwipeAway({ id, listPan, lifted, onSwipe, children }) {
         })
         .onEnd(({ translationY }, success) => {
           // A card lifted for reordering must not be deleted by drifting upwards.
-          if (success && !lifted.get() && translationY < -DELETE_DISTANCE)
-            scheduleOnRN(onSwipe, id);
+          if (success && !lifted.get() && translationY < -DELETE_DISTANCE) scheduleOnRN(onSwipe);
           y.set(withTiming(0));
         }),
     [id, lifted, listPan, onSwipe, y]

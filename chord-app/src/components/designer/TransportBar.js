@@ -2,7 +2,6 @@ import Metronome from 'lucide-react-native/icons/metronome';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Square from 'lucide-react-native/icons/square';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +13,8 @@ import BeatDots from './BeatDots';
 
 const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome };
 
-function TransportBar({ id, tempo, beatsPerBar, empty, locked, onChange, ...toggles }) {
+export default function TransportBar({ progression, empty, locked, onChange }) {
+  const { id, tempo, beatsPerBar } = progression;
   const { t } = useTranslation();
   const playing = usePlaybackStore((state) => state.playingId === id);
   return (
@@ -39,19 +39,17 @@ function TransportBar({ id, tempo, beatsPerBar, empty, locked, onChange, ...togg
           key={field}
           iconOnly
           role="switch"
-          aria-checked={toggles[field]}
-          kind={toggles[field] ? 'play' : 'transport'}
+          aria-checked={progression[field]}
+          kind={progression[field] ? 'play' : 'transport'}
           icon={icon}
           label={t(`designer.${field}`)}
           locked={locked}
-          onPress={() => onChange({ [field]: !toggles[field] })}
+          onPress={() => onChange({ [field]: !progression[field] })}
         />
       ))}
     </View>
   );
 }
-
-export default memo(TransportBar);
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FAMILIES, LEADINGS } from '../../engine';
@@ -9,7 +8,7 @@ import Disclosure from '../Disclosure';
 import SwitchRow from '../SwitchRow';
 
 /** A progression's Voicing setting: family, leading and automatic inversions. */
-function VoicingControl({ voicing, locked, onChange }) {
+export default function VoicingControl({ voicing, locked, onChange }) {
   const { t } = useTranslation();
   const { family, leading, autoInversions } = voicing;
   const change = (changes) => onChange({ voicing: { ...voicing, ...changes } });
@@ -41,5 +40,3 @@ function VoicingControl({ voicing, locked, onChange }) {
     </Disclosure>
   );
 }
-
-export default memo(VoicingControl);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { COLORS, HAND_COLORS, PIANO_COLORS } from '../../constants/tokens';
@@ -20,7 +19,7 @@ function keysPath(boxes, black) {
 }
 
 /** A Voicing on whole octaves around `low` to `high`. It is a few paths, so long lists stay quick. */
-function MiniKeyboard({ voicing, low, high, showHands }) {
+export default function MiniKeyboard({ voicing, low, high, showHands }) {
   const first = low - (low % 12);
   const octaves = Math.max(FEWEST_OCTAVES, Math.ceil((high - first) / 12));
   const box = (note) => keyBox(note, first);
@@ -65,5 +64,3 @@ function MiniKeyboard({ voicing, low, high, showHands }) {
     </Svg>
   );
 }
-
-export default memo(MiniKeyboard);

@@ -45,15 +45,16 @@ export async function openOutput({ clock, onSound, onFailure }) {
   const ringing = { chord: [], key: [] };
   const voicesOf = (notes) => instruments.piano(notes.map((note) => ({ note })));
 
-  // The piano keeps the notes that it has pitched, and the browser compiles the mixer's loops.
-  const prepareChord = (notes) => mix(voicesOf(notes), 0, HEAD_FRAMES);
-  prepareChord(WARM_UP_CHORD);
+  const mixHead = (notes) => ({ key: `${notes}`, pcm: mix(voicesOf(notes), 0, HEAD_FRAMES) });
+  // This first mix also has the browser compile the mixer's loops.
+  let prepared = mixHead(WARM_UP_CHORD);
+  const headOf = (notes) => (prepared.key === `${notes}` ? prepared : mixHead(notes));
 
   // Only the head is mixed before the sound starts. The rest joins it a moment later.
   function strike(kind, notes) {
     const voices = voicesOf(notes);
     const channel = createChannel(faders.piano);
-    const startHead = channel.cue(mix(voices, 0, HEAD_FRAMES));
+    const startHead = channel.cue(headOf(notes).pcm);
     const startFrame = soonestFrame(context);
     startHead(startFrame);
     const cancelRest = clock.after(0, () =>
@@ -75,7 +76,7 @@ export async function openOutput({ clock, onSound, onFailure }) {
       }
       hasVolumes = true;
     },
-    prepareChord,
+    prepareChord: (notes) => (prepared = headOf(notes)),
     playChord: (notes) => strike('chord', notes),
     playKey: (note) => strike('key', [note]),
     silence() {
