@@ -14,5 +14,5 @@ export const PHONE = {
 /** Serves a web build as plain static files. */
 export function serve(folder) {
   const { hostname, port } = new URL(WEB_ORIGIN);
-  return createServer(sirv(folder)).listen(Number(port), hostname);
+  return createServer(sirv(folder, { etag: true })).listen(Number(port), hostname);
 }

@@ -64,8 +64,8 @@ test('every key that the code names exists', () => {
 test.each([
   ['en', '1.5 beats', 'Jan 5, 2027'],
   ['fr', '1,5 temps', '5 janv. 2027'],
-  ['de', '1,5 Schläge', '05.01.2027'],
-  ['ja', '1.5拍', '2027/01/05'],
+  ['de', '1,5 Schläge', '5. Jan. 2027'],
+  ['ja', '1.5拍', '2027年1月5日'],
 ])('%s writes its own numbers and dates', (lng, beats, date) => {
   expect(i18n.t('designer.beats', { lng, count: 1.5 })).toBe(beats);
   expect(i18n.t('progressions.edited', { lng, date: new Date(2027, 0, 5) })).toBe(date);

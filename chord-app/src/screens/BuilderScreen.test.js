@@ -61,3 +61,13 @@ test('a session that will not start shows the banner, and the visuals go on', as
   expect(litKeys()).toEqual([62, 66, 69]);
   expect(warn).toHaveBeenCalledTimes(1);
 });
+
+test('root position, or a plain symbol, takes a slash bass away', async () => {
+  await launchApp({ pro: true });
+  for (const undo of [() => press('Root'), () => type('Type a chord', 'C')]) {
+    await type('Type a chord', 'C/Bb');
+    expect(litKeys()).toEqual([58, 60, 64, 67]);
+    await undo();
+    expect(textOf('symbol')).toEqual(['C']);
+  }
+});

@@ -13,9 +13,12 @@ import { playChord } from '../stores/playbackStore';
 import { useStableCallback } from '../utils/useStableCallback';
 import { useWhileFocused } from '../utils/useWhileFocused';
 
+// Out of sight, the Explorer gets the Builder's chord ready between taps, so that it opens at once.
+const CATCH_UP_MS = 150;
+
 export default function ExplorerScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const current = useWhileFocused(useCurrentChord());
+  const current = useWhileFocused(useCurrentChord(), CATCH_UP_MS);
   const { families, family, rows, lockedCount, homeId, range } = useExplorer(current.chord);
   const [tapped, setTapped] = useState(null);
   const pushed = route.name === 'InsertExplorer';

@@ -85,7 +85,7 @@ export default function ProgressionsScreen({ navigation }) {
           data={summaries}
           initialNumToRender={8}
           maxToRenderPerBatch={4}
-          windowSize={5}
+          windowSize={3}
           renderItem={({ item }) => (
             <ProgressionCard summary={item} locked={locked} onAction={act} />
           )}

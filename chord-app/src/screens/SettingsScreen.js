@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import AppText from '../components/AppText';
 import Banner from '../components/Banner';
@@ -26,7 +27,7 @@ import {
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const settings = useSettingsStore();
+  const settings = useSettingsStore(useShallow(({ lastChord, ...shown }) => shown));
   const { status, purchaseCode } = useEntitlementStore();
   const locked = useLocks();
   const setter = (field) => (value) => changeSettings({ [field]: value });

@@ -31,7 +31,7 @@ const WALK = {
   alterations: { taps: [['♭5']], actions: [edit({ alterations: ['#11'] }), typed('Cm#5')] },
   octaveShift: {
     taps: [['Increase: Octave']],
-    actions: [() => chords.shiftChord(-1), edit({ octaveShift: 1 })],
+    actions: [() => chords.shiftChord(-1)],
   },
   spread: {
     taps: [['Drop 2']],

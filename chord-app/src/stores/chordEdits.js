@@ -9,15 +9,16 @@ import { showToast } from './toastStore';
 /** The gated fields of a ChordSpec, as `[feature, value]` pairs. */
 export const gatedFields = (chord) => Object.entries(chord).filter(([field]) => field in NEEDS_PRO);
 
-/** Whether an edit leaves the notes alone, so that a chosen voicing still fits the chord. */
-export const keepsVoicing = (chord, changes) =>
-  Object.entries(changes).every(
-    ([field, value]) => field === 'spelling' || `${value}` === `${chord[field]}`
-  );
+const soundOf = ({ root, quality, inversion, extensions, alterations, spread, bass }) =>
+  JSON.stringify([root, quality, inversion, extensions, alterations, spread, bass]);
 
+/** Whether an edit has left the tones and their layout alone, so that a chosen voicing still fits. */
+export const keepsVoicing = (chord, edited) => soundOf(chord) === soundOf(edited);
+
+/** Changes any fields but the octave, which has tryShift. */
 export function tryEdit(chord, changes) {
-  if (keepsVoicing(chord, changes)) return { ...chord, ...changes };
   const edited = editChord(chord, changes);
+  if (keepsVoicing(chord, edited)) return { ...chord, spelling: edited.spelling };
   const asked = [...gatedFields(changes), ...gatedFields(edited)];
   if (!asked.every(([field, value]) => passGate(field, value))) return null;
   if (edited.octaveShift !== chord.octaveShift) showToast('chord.octaveMoved');

@@ -49,7 +49,7 @@ function setChord(lastChord, picked) {
 export function changeChord(changes) {
   const { chord, isPicked } = currentChord();
   const edited = tryEdit(chord, changes);
-  if (edited) setChord(edited, isPicked && keepsVoicing(chord, changes) ? getState().picked : null);
+  if (edited) setChord(edited, isPicked && keepsVoicing(chord, edited) ? getState().picked : null);
   return Boolean(edited);
 }
 

@@ -60,7 +60,7 @@ export function changeStepChord(id, stepId, changes) {
   const { chord, voicingNotes } = pieceOf(id).steps[indexOf(id, stepId)];
   const edited = passGate('editProgressions') && tryEdit(chord, changes);
   if (!edited) return false;
-  const pin = keepsVoicing(chord, changes) ? voicingNotes : null;
+  const pin = keepsVoicing(chord, edited) ? voicingNotes : null;
   return changeStep(id, stepId, { chord: edited, voicingNotes: pin });
 }
 

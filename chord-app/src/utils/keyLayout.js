@@ -1,4 +1,4 @@
-import { isBlackKey, LOWEST_NOTE } from '../engine';
+import { HIGHEST_NOTE, isBlackKey, LOWEST_NOTE } from '../engine';
 
 // Positions along a keyboard, in widths of a white key.
 
@@ -20,6 +20,8 @@ export function keyBox(note, lowest) {
 
 export const notesBetween = (low, high) =>
   Array.from({ length: high - low + 1 }, (_, index) => low + index);
+
+export const KEYBOARD_NOTES = notesBetween(LOWEST_NOTE, HIGHEST_NOTE);
 
 /** The lowest and highest note of some Voicings. */
 export const rangeOf = (voicings) => [

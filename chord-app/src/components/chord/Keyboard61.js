@@ -11,9 +11,12 @@ import { keyWidthFor, scrollToShow, WHITE_KEY_COUNT } from '../../utils/keyLayou
 import { useScreenShape } from '../../utils/useScreenShape';
 import { useStableCallback } from '../../utils/useStableCallback';
 import KeyMarks, { HANDS_HEIGHT } from './KeyMarks';
+import KeyNames from './KeyNames';
 import PianoKeys from './PianoKeys';
 
 const MIDDLE_C = 60;
+// Narrower keys have no room for a name.
+const NAMED_KEY_WIDTH = 18;
 
 /**
  * The 61 keys, scrolled to a chord's `voicing`, if there is one. The keys narrow to show all of
@@ -70,13 +73,8 @@ export default function Keyboard61({ chord, voicing, range, compact }) {
           }}
         >
           <View style={[styles.keys, { height: keyHeight }]}>
-            <PianoKeys
-              chord={chord}
-              voicing={voicing}
-              keyWidth={keyWidth}
-              showLabels={showLabels}
-              showHands={detailed}
-            />
+            <KeyNames shown={showLabels && keyWidth >= NAMED_KEY_WIDTH} />
+            <PianoKeys chord={chord} voicing={voicing} showHands={detailed} />
           </View>
           {voicing && (
             <KeyMarks

@@ -1,18 +1,17 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { COLORS, PIANO_COLORS, RADIUS, SPACE } from '../../constants/tokens';
+import { COLORS, PIANO_COLORS, RADIUS } from '../../constants/tokens';
 import { LOWEST_NOTE } from '../../engine';
 import FeedbackService from '../../services/FeedbackService';
 import { playKey } from '../../stores/playbackStore';
 import { BLACK_KEY_SCALE, keyBox, WHITE_KEY_COUNT } from '../../utils/keyLayout';
 import { useStrike } from '../../utils/useStrike';
-import AppText from '../AppText';
 
 const percent = (keys) => `${(100 * keys) / WHITE_KEY_COUNT}%`;
 
 /** One key. A white key at rest is clear, over the ivory of the keyboard's bed. */
-function PianoKey({ note, spoken, label, lit }) {
+function PianoKey({ note, spoken, lit }) {
   const { black, left, width } = keyBox(note, LOWEST_NOTE);
   const strike = useStrike(() => {
     playKey(note);
@@ -31,17 +30,7 @@ function PianoKey({ note, spoken, label, lit }) {
         lit && (black ? styles.litBlack : styles.litWhite),
         pressed && styles.pressed,
       ]}
-    >
-      {label && (
-        <AppText
-          size="caption"
-          allowFontScaling={false}
-          style={[styles.label, lit && styles.hidden]}
-        >
-          {label}
-        </AppText>
-      )}
-    </Pressable>
+    />
   );
 }
 
@@ -51,8 +40,6 @@ const styles = StyleSheet.create({
   key: {
     position: 'absolute',
     top: 0,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
     borderColor: PIANO_COLORS.case,
     borderBottomLeftRadius: RADIUS.key,
     borderBottomRightRadius: RADIUS.key,
@@ -68,6 +55,4 @@ const styles = StyleSheet.create({
   litWhite: { backgroundColor: COLORS.purple },
   litBlack: { backgroundColor: COLORS.lilac },
   pressed: { backgroundColor: COLORS.teal, transform: [{ translateY: 2 }] },
-  label: { marginBottom: SPACE.xs, color: PIANO_COLORS.label },
-  hidden: { display: 'none' },
 });

@@ -1,38 +1,20 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HIGHEST_NOTE, isBlackKey, keyName, LOWEST_NOTE, noteNames, pitchName } from '../../engine';
-import { notesBetween } from '../../utils/keyLayout';
+import { keyName, noteNames } from '../../engine';
+import { KEYBOARD_NOTES } from '../../utils/keyLayout';
 import PianoKey from './PianoKey';
 
-const NOTES = notesBetween(LOWEST_NOTE, HIGHEST_NOTE);
-// The narrowest keys that have room for a letter, and for C's octave number as well.
-const LETTER_WIDTH = 18;
-const OCTAVE_WIDTH = 22;
-
-function restingLabel(note, keyWidth) {
-  if (isBlackKey(note) || keyWidth < LETTER_WIDTH) return null;
-  return (note % 12 === 0 && keyWidth >= OCTAVE_WIDTH ? keyName : pitchName)(note, 'flat');
-}
-
-const restingKeys = (spelling, keyWidth, showLabels) =>
-  NOTES.map((note) => (
-    <PianoKey
-      key={note}
-      note={note}
-      spoken={keyName(note, spelling)}
-      label={showLabels && restingLabel(note, keyWidth)}
-    />
+const restingKeys = (spelling) =>
+  KEYBOARD_NOTES.map((note) => (
+    <PianoKey key={note} note={note} spoken={keyName(note, spelling)} />
   ));
 
 /** Every key, with a voicing's lit. The rest are the same elements each time, so React skips them. */
-export default function PianoKeys({ chord, voicing, keyWidth, showLabels, showHands }) {
+export default function PianoKeys({ chord, voicing, showHands }) {
   const { t } = useTranslation();
   const spelling = chord?.spelling;
-  const keys = useMemo(
-    () => restingKeys(spelling, keyWidth, showLabels),
-    [spelling, keyWidth, showLabels]
-  );
+  const keys = useMemo(() => restingKeys(spelling), [spelling]);
   if (!voicing) return keys;
 
   const names = noteNames(chord, voicing.notes, { octaves: true });

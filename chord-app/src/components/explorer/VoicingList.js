@@ -58,7 +58,7 @@ export default function VoicingList({ rows, lockedCount, shown, homeId, range, o
       renderItem={renderRow}
       initialNumToRender={linesInView}
       maxToRenderPerBatch={2}
-      windowSize={7}
+      windowSize={5}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       contentContainerStyle={styles.list}
     />
