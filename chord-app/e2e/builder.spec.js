@@ -13,7 +13,7 @@ test.describe('on the smallest phone', () => {
         app.symbol,
         app.notes,
         app.button('Play'),
-        app.page.getByTestId('bass-mark'),
+        app.page.getByTestId('bass-mark').first(),
         ...keys,
       ]) {
         await expect(part).toBeInViewport({ ratio: 0.9 });

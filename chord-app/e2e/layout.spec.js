@@ -2,6 +2,7 @@
 import { createRequire } from 'node:module';
 
 import { layoutFaults } from './support/layoutFaults.js';
+import { BACKEND_URL } from './support/pro.js';
 import { expect, test } from './support/test.js';
 import { TOUR_SONGS, tourAsFree, tourAsPro } from './support/tour.js';
 
@@ -43,6 +44,7 @@ for (const { language, viewport } of CASES) {
         faults.push(...found.map((fault) => `${name}: ${fault}`));
       };
 
+      await page.route(`${BACKEND_URL}/**`, (route) => route.abort());
       await app.open({ settings: { language } });
       await app.tab('Progressions');
       await visit('list-empty');

@@ -1,10 +1,10 @@
 import { NEEDS_PRO } from '../constants/gating';
-import { editChord, shiftOctave } from '../engine';
+import { editChord, isChord, shiftOctave } from '../engine';
 import { passGate } from './gate';
 import { showToast } from './toastStore';
 
 // The rules for changing a chord, in the Builder and in a progression alike. Each edit gives its
-// result, or null once it has told the user why not.
+// result, or null if it is refused.
 
 /** The gated fields of a ChordSpec, as `[feature, value]` pairs. */
 export const gatedFields = (chord) => Object.entries(chord).filter(([field]) => field in NEEDS_PRO);
@@ -17,6 +17,8 @@ export const keepsVoicing = (chord, edited) => soundOf(chord) === soundOf(edited
 
 /** Changes any fields but the octave, which has tryShift. */
 export function tryEdit(chord, changes) {
+  // A tap can land on a conflicting tone in the frame before its chip is disabled.
+  if (!isChord({ ...chord, ...changes, inversion: 0 })) return null;
   const edited = editChord(chord, changes);
   if (keepsVoicing(chord, edited)) return { ...chord, spelling: edited.spelling };
   const asked = [...gatedFields(changes), ...gatedFields(edited)];

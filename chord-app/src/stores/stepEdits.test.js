@@ -103,3 +103,9 @@ test('after any run of edits, a relaunch finds exactly what was on screen', asyn
     expect(app.voicedSteps(app.pieceOf(ID))).toEqual(sounded);
   }
 });
+
+test('a tone that conflicts with the chord changes nothing', () => {
+  app.changeStepChord(ID, G7, { extensions: [9] });
+  expect(app.changeStepChord(ID, G7, { alterations: ['b9'] })).toBe(false);
+  expect(steps()[1].chord).toMatchObject({ extensions: [9], alterations: [] });
+});

@@ -18,8 +18,10 @@ export default function StepEditor({ id, stepId, locked, onClose }) {
   const { bottom } = useSafeAreaInsets();
   const place = useStep(id, stepId, (all) => all);
   // The card, symbol and keys answer an edit first; the many chips follow a frame later.
-  const settled = useDeferredValue(place);
-  if (!place || !settled) return null;
+  const deferred = useDeferredValue(place);
+  if (!place) return null;
+  // They must never lag on another step, where a tap would edit the wrong card.
+  const settled = deferred?.step.id === stepId ? deferred : place;
   const { chord, voicing } = place.voiced;
   return (
     <View testID="step-sheet" role="dialog" aria-label={t('step.title')} style={styles.editor}>
