@@ -25,6 +25,14 @@ const ENGINE_FRONT_DOOR = {
 };
 
 const TESTS = ['**/*.test.js', 'chord-app/testing/**', 'chord-app/jest.setup.js'];
+const NOT_ON_HERMES = [
+  'toSorted',
+  'toSpliced',
+  'groupBy',
+  'Segmenter',
+  'ListFormat',
+  'WebAssembly',
+];
 const THIRD_PARTY_VERIFIERS = ['verifyPurchaseWithProvider', 'kitApi'];
 
 module.exports = defineConfig([
@@ -64,6 +72,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: `Identifier[name=/^(${NOT_ON_HERMES.join('|')})$/]`,
+          message: 'Hermes may lack this.',
+        },
         ...THIRD_PARTY_VERIFIERS.map((name) => ({
           selector: `Identifier[name='${name}']`,
           message: 'This sends the purchase to a third party.',

@@ -18,3 +18,8 @@ jest.mock('expo-file-system', () => require('./testing/fakes/expoFileSystem'));
 jest.mock('expo-sharing', () => require('./testing/fakes/expoSharing'));
 jest.mock('expo-secure-store', () => require('./testing/fakes/expoSecureStore'));
 jest.mock('expo-iap', () => require('./testing/fakes/expoIap'));
+// A device without haptics rejects, and nothing may break on that.
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(() => Promise.reject(new Error('This device has no haptics'))),
+}));

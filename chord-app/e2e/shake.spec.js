@@ -1,4 +1,4 @@
-// Seeded random taps on whatever is on screen, with reloads and loss of Pro.
+// Seeded random taps on whatever is on screen, with reloads, language changes and loss of Pro.
 import fc from 'fast-check';
 
 import {
@@ -11,6 +11,7 @@ import {
 } from './support/audio.js';
 import { BACKEND_URL, ENTITLEMENT_KEY, proRecord } from './support/pro.js';
 import { expect, test } from './support/test.js';
+import { touchDrag } from './support/touch.js';
 
 const MOVES = 220;
 const SONGS = [
@@ -51,7 +52,7 @@ for (const seed of [1, 2, 3]) {
     await app.openSong();
     let savedWhenProEnded = null;
 
-    async function relaunch(withPro) {
+    async function relaunch(withPro, choice) {
       if (savedWhenProEnded) expect(await savedSongs(page)).toEqual(savedWhenProEnded);
       const saved = await savedSongs(page);
       await page.evaluate(
@@ -60,6 +61,13 @@ for (const seed of [1, 2, 3]) {
       );
       await app.restart();
       savedWhenProEnded = withPro ? null : saved;
+      await page.getByRole('tab').nth(3).tap();
+      await page
+        .getByRole('radiogroup')
+        .first()
+        .getByRole('radio')
+        .nth(choice % 6)
+        .tap();
       await page.getByRole('tab').nth(2).tap();
       await expect(app.byId('progression')).toHaveCount(saved.length);
       if (saved.length > 0) await app.byId('progression').first().getByRole('button').first().tap();
@@ -68,7 +76,10 @@ for (const seed of [1, 2, 3]) {
     for (const [move, choice] of fc
       .sample(fc.noBias(fc.nat()), { seed, numRuns: MOVES })
       .entries()) {
-      if (move % 40 === 39) await relaunch(move % 120 !== 79);
+      if (move % 40 === 39) await relaunch(move % 120 !== 79, choice);
+      // A swipe brings up Undo, for the taps that follow to find.
+      if (move % 40 === 3 && (await app.cards.count()) > 0)
+        await touchDrag(app.cards.first(), { dy: -70 });
       const { x, y, isField } = await page.evaluate(pickTarget, choice);
       await page.touchscreen.tap(x, y);
       if (isField) await page.keyboard.type(`${TEXTS[choice % TEXTS.length]}\n`);

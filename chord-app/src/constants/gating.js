@@ -1,6 +1,6 @@
 const FREE_QUALITIES = ['maj', 'min', 'dim', 'aug', 'sus2', 'sus4'];
 
-export const FREE_VOICING_COUNT = 3;
+const FREE_VOICING_COUNT = 3;
 
 const always = () => true;
 

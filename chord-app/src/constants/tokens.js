@@ -46,7 +46,6 @@ export const TYPE = {
   large: 20,
   heading: 24,
   title: 28,
-  hero: 32,
 };
 
 // Inter has no ♭ or ♯, so chord symbols and note names are set in DejaVu Sans.

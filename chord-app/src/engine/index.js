@@ -4,7 +4,6 @@ export {
   DEFAULT_CHORD,
   EXTENSIONS,
   MAX_INVERSION,
-  MAX_OCTAVE_SHIFT,
   QUALITIES,
   SPELLINGS,
   SPREADS,
@@ -12,7 +11,7 @@ export {
 export { withSigns } from './theory/degrees.js';
 export { bassOf, inversionCount, isChord } from './theory/harmony.js';
 export { MAX_CHART_LENGTH, parseChart } from './theory/readChart.js';
-export { MAX_SYMBOL_LENGTH, parseChord } from './theory/readSymbol.js';
+export { parseChord } from './theory/readSymbol.js';
 export {
   isBlackKey,
   keyName,

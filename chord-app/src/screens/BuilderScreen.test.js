@@ -4,11 +4,6 @@ import { impactAsync } from 'expo-haptics';
 import { fakeAudio } from '../../testing/fakes/expoAudio';
 import { control, launchApp, litKeys, press, settle, textOf, type } from '../../testing/launchApp';
 
-jest.mock('expo-haptics', () => ({
-  ImpactFeedbackStyle: { Light: 'light' },
-  impactAsync: jest.fn(() => Promise.reject(new Error('This device has no haptics'))),
-}));
-
 test('opens on C major, and builds and plays E minor', async () => {
   await launchApp();
   expect(textOf('symbol')).toEqual(['C']);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { parseMidi } from 'midi-file';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -37,6 +38,13 @@ test('a swipe up deletes a card, and Undo returns it to its place', async () => 
   expect(textOf('card-symbol')).toEqual(['Dm7', 'Cmaj7']);
   await press('Undo');
   expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'Cmaj7']);
+});
+
+test('dropping a dragged card reorders the steps, with a light haptic', async () => {
+  fireEvent(screen.getByTestId('timeline'), 'reorder', { from: 2, to: 0 });
+  await settle();
+  expect(textOf('card-symbol')).toEqual(['Cmaj7', 'Dm7', 'G7']);
+  expect(impactAsync).toHaveBeenCalledWith('light');
 });
 
 test('the sheet edits, moves and deletes a step', async () => {

@@ -51,7 +51,8 @@ export function keyWidthFor(range, viewWidth) {
 export function scrollToShow(ranges, { keyWidth, viewWidth, scrollX }) {
   const spans = ranges.map((range) => edgesOf(range).map((edge) => edge * keyWidth));
   const [left, right] = spans.find(([from, to]) => to - from <= viewWidth) ?? spans.at(-1);
-  if (scrollX !== null && left >= scrollX && right <= scrollX + viewWidth) return scrollX;
+  const room = Math.min(left - scrollX, scrollX + viewWidth - right);
+  if (scrollX !== null && room >= keyWidth / 2) return scrollX;
   const furthest = keyWidth * WHITE_KEY_COUNT - viewWidth;
   return Math.max(0, Math.min(furthest, Math.round((left + right - viewWidth) / 2)));
 }

@@ -22,7 +22,9 @@ export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, o
   // that the chips do not move while they are tried. A free user is shown no other.
   const [first, setFirst] = useState(voiced);
   const isListed = (id) => [first, ...listed].some((row) => row.voicing.id === id);
-  if (pinned ? !isListed(voicing.id) : first.voicing.id !== voicing.id) setFirst(voiced);
+  const isOldChord = JSON.stringify(first.chord) !== JSON.stringify(voiced.chord);
+  const hasMoved = pinned ? !isListed(voicing.id) : first.voicing.id !== voicing.id;
+  if (isOldChord || hasMoved) setFirst(voiced);
   const rows = [first, ...listed.filter((row) => !locked && row.voicing.id !== first.voicing.id)];
   const topChoices = topNote === null || tops.includes(topNote) ? tops : [topNote, ...tops];
   const topName = (note) => noteNames(chord, [note], { octaves: true })[0];

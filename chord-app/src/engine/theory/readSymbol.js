@@ -12,7 +12,7 @@ import { overBass } from './harmony.js';
 import { readDegrees } from './readDegrees.js';
 import { LETTER_PITCHES, LETTERS } from './spelling.js';
 
-export const MAX_SYMBOL_LENGTH = 100;
+const MAX_SYMBOL_LENGTH = 100;
 
 const remember = createMemo(512);
 

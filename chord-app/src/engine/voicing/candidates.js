@@ -1,16 +1,17 @@
 import { createMemo } from '../memo.js';
-import { SPREADS } from '../theory/chordSpec.js';
+import { MAX_OCTAVE_SHIFT, SPREADS } from '../theory/chordSpec.js';
 import { DEGREES, isTension, pitchClass } from '../theory/degrees.js';
 import { bassOf, harmonyOf, hasSlashBass, inversionCount } from '../theory/harmony.js';
 import { FAMILY_RULES, shapeCost } from './familyRows.js';
+import { REACHES } from './hands.js';
 import { rowsOf } from './lists.js';
 import { inRange, leastBy, movedRows, sameNotes, topOf } from './measures.js';
 import { rowsUnder } from './melody.js';
 import { FAMILIES } from './options.js';
-import { REACHES } from './hands.js';
 
 // With automatic inversions, each inversion offers only its best rows, to keep the search small.
 const ROWS_PER_INVERSION = 10;
+const MIDI_NOTES = 128;
 const STANDARD_IDEAL_TOP = 70;
 // How far the top note may lie from its ideal, and the cost of each semitone beyond that.
 const EASY_REGISTER = 5;
@@ -79,15 +80,15 @@ function gather(chord, topNote, options) {
   return createPool(chord, clearest, { family, opener: topped.length > 0 ? clearest[0] : all[0] });
 }
 
-function freePool(chord, topNote, options) {
-  const sound = (harmonyOf(chord).key * 12 + chord.root) * 5 + chord.octaveShift + 2;
-  const way =
-    ((FAMILIES.indexOf(options.family) * 4 + SPREADS.indexOf(chord.spread)) * 3 +
-      REACHES.indexOf(options.reach)) *
-      2 +
-    Number(options.autoInversions);
-  const key = ((topNote ?? 0) * 2 ** 8 + way) * 2 ** 25 + sound;
-  return remember(key, () => gather(chord, topNote, options));
+/** A number for all that decides a pool: a string key would cost more than the leading itself. */
+function poolKey(chord, topNote, { family, reach, autoInversions }) {
+  let key = harmonyOf(chord).key * 12 + chord.root;
+  key = key * (2 * MAX_OCTAVE_SHIFT + 1) + chord.octaveShift + MAX_OCTAVE_SHIFT;
+  key = key * SPREADS.length + SPREADS.indexOf(chord.spread);
+  key = key * FAMILIES.length + FAMILIES.indexOf(family);
+  key = key * REACHES.length + REACHES.indexOf(reach);
+  key = key * 2 + Number(autoInversions);
+  return key * MIDI_NOTES + (topNote ?? 0);
 }
 
 /** Whether stored notes can stand for a chord: ascending, in range, and over the right bass. */
@@ -110,7 +111,7 @@ function pinnedPool(chord, notes, free) {
 }
 
 function readTopNote({ topNote = null }) {
-  if (topNote === null || (Number.isInteger(topNote) && topNote > 0 && topNote < 128))
+  if (topNote === null || (Number.isInteger(topNote) && topNote > 0 && topNote < MIDI_NOTES))
     return topNote;
   throw new RangeError(`Invalid step: topNote cannot be ${JSON.stringify(topNote)}`);
 }
@@ -121,9 +122,9 @@ function readTopNote({ topNote = null }) {
  */
 export function poolOf(step, options, isFirst) {
   const { chord, voicingNotes } = step;
-  harmonyOf(chord);
   // Automatic inversions start from root position, which is what makes the first chord clear.
   const leeway = isFirst ? { ...options, autoInversions: false } : options;
-  const free = freePool(chord, readTopNote(step), leeway);
+  const topNote = readTopNote(step);
+  const free = remember(poolKey(chord, topNote, leeway), () => gather(chord, topNote, leeway));
   return isPin(voicingNotes, chord, options) ? pinnedPool(chord, voicingNotes, free) : free;
 }

@@ -1,7 +1,7 @@
 import { createMemo } from '../memo.js';
 import { changeCosts } from './changeCost.js';
 
-const remember = createMemo(4096);
+const remember = createMemo(2048);
 
 const changesBetween = (from, to) => remember(`${from.id} ${to.id}`, () => changeCosts(from, to));
 
