@@ -4,7 +4,7 @@ import { DEGREES, isTension, pitchClass } from '../theory/degrees.js';
 import { bassOf, harmonyOf, hasSlashBass, inversionCount } from '../theory/harmony.js';
 import { FAMILY_RULES, shapeCost } from './familyRows.js';
 import { REACHES } from './hands.js';
-import { rowsOf } from './lists.js';
+import { rowsOf, suits } from './lists.js';
 import { inRange, leastBy, movedRows, sameNotes, topOf } from './measures.js';
 import { rowsUnder } from './melody.js';
 import { FAMILIES } from './options.js';
@@ -57,8 +57,7 @@ function createPool(chord, candidates, details) {
 
 function gather(chord, topNote, options) {
   const { reach } = options;
-  const suits = rowsOf(chord, options.family, reach).length > 0;
-  const family = suits ? options.family : 'twoHand';
+  const family = suits(chord, options.family, reach) ? options.family : 'twoHand';
   const idealTop = (FAMILY_RULES[family]?.idealTop ?? STANDARD_IDEAL_TOP) + 12 * chord.octaveShift;
   const positions = positionsOf(chord, options);
   const limit = positions.length > 1 ? ROWS_PER_INVERSION : Infinity;

@@ -8,6 +8,7 @@ import { DROPPED_VOICE } from './shapes.js';
 import { standardRows } from './standard.js';
 
 const MAX_ROWS = 24;
+const SUIT_EVERY_CHORD = ['standard', 'twoHand'];
 
 /** The Explorer's rows: the best 24, among which home always keeps a place. */
 export function rowsOf(chord, family, reach) {
@@ -31,9 +32,10 @@ export function homeVoicing(chord) {
   return toVoicing(chord, rows[index], index + 1);
 }
 
-/** The families that suit a chord. */
-export const familiesFor = (chord) =>
-  FAMILIES.filter((family) => rowsOf(chord, family, DEFAULT_REACH).length > 0);
+export const suits = (chord, family, reach = DEFAULT_REACH) =>
+  SUIT_EVERY_CHORD.includes(family) || rowsOf(chord, family, reach).length > 0;
+
+export const familiesFor = (chord) => FAMILIES.filter((family) => suits(chord, family));
 
 /**
  * What the Explorer shows, as `{ chord, voicing }`. A drop voicing has few shapes over one bass,
