@@ -1,8 +1,7 @@
 import { signEntitlement } from '../../../backend/src/entitlement.js';
 import { importPrivateKey } from '../../../backend/src/keys.js';
 import { TEST_BACKEND_URL, testKeys } from '../../../scripts/lib/testBuild.mjs';
-
-const WEB_ORIGIN = 'http://127.0.0.1:4173';
+import { WEB_ORIGIN } from './site.js';
 
 export const BACKEND_URL = TEST_BACKEND_URL;
 export const ENTITLEMENT_KEY = 'entitlement';

@@ -1,6 +1,6 @@
 import { NEEDS_PRO } from '../constants/gating';
 import { editChord, isChord, shiftOctave } from '../engine';
-import { passGate } from './gate';
+import { passGate, passGates } from './gate';
 import { showToast } from './toastStore';
 
 // The rules for changing a chord, in the Builder and in a progression alike. Each edit gives its
@@ -21,8 +21,7 @@ export function tryEdit(chord, changes) {
   if (!isChord({ ...chord, ...changes, inversion: 0 })) return null;
   const edited = editChord(chord, changes);
   if (keepsVoicing(chord, edited)) return { ...chord, spelling: edited.spelling };
-  const asked = [...gatedFields(changes), ...gatedFields(edited)];
-  if (!asked.every(([field, value]) => passGate(field, value))) return null;
+  if (!passGates([...gatedFields(changes), ...gatedFields(edited)])) return null;
   if (edited.octaveShift !== chord.octaveShift) showToast('chord.octaveMoved');
   return edited;
 }

@@ -5,7 +5,7 @@ import { NEEDS_PRO } from '../constants/gating';
 import { DEFAULT_REACH, exploreVoicings, familiesFor, homeVoicing, plainTriad } from '../engine';
 import { rangeOf } from '../utils/keyLayout';
 import { changesFromSymbol, gatedFields, keepsVoicing, tryEdit, tryShift } from './chordEdits';
-import { hasPro, passGate, useIsPro } from './gate';
+import { hasPro, passGate, passGates, useIsPro } from './gate';
 import { changeSettings, inSpelling, useSettingsStore } from './settingsStore';
 
 /**
@@ -76,8 +76,7 @@ export function chooseFamily(family) {
 /** "Use": makes an Explorer row the Builder's voicing. Gives whether it did. */
 export function pickVoicing({ chord, voicing }, family) {
   const picked = { voicing, family };
-  const asked = [...gatedFields(chord), ...pickedFields(picked)];
-  const allowed = asked.every(([feature, value]) => passGate(feature, value));
+  const allowed = passGates([...gatedFields(chord), ...pickedFields(picked)]);
   if (allowed) setChord(chord, picked);
   return allowed;
 }

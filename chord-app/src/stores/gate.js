@@ -18,6 +18,9 @@ export function passGate(feature, value) {
   return false;
 }
 
+/** The same for `[feature, value]` pairs. It stops at the first refusal. */
+export const passGates = (asked) => asked.every(([feature, value]) => passGate(feature, value));
+
 /** For controls: gives `locked(feature, value)`, and redraws them when Pro comes or goes. */
 export function useLocks() {
   const pro = useIsPro();

@@ -8,6 +8,9 @@ export const spelledNotes = (chord, notes, options) => noteNames(chord, notes, o
 export const wrappable = (symbol) =>
   symbol.length > 11 ? symbol.replace(/,/g, ',\u200b').replace(/[(/]/g, '\u200b$&') : symbol;
 
+/** 'E♭5' */
+export const nameWithOctave = (chord, note) => noteNames(chord, [note], { octaves: true })[0];
+
 /** 'C4–G4' */
 export const rangeLabel = (chord, { rangeLow, rangeHigh }) =>
   noteNames(chord, [rangeLow, rangeHigh], { octaves: true }).join('–');

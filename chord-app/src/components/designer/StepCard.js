@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
-import { chordSymbol, noteNames } from '../../engine';
+import { chordSymbol } from '../../engine';
 import { passGate } from '../../stores/gate';
 import { usePlaybackStore } from '../../stores/playbackStore';
 import { deleteStep } from '../../stores/stepEdits';
 import { useStep } from '../../stores/voicedSteps';
-import { wrappable } from '../../utils/voicingText';
+import { nameWithOctave, wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Tappable from '../Tappable';
 import SwipeAway from './SwipeAway';
@@ -32,7 +32,7 @@ const faceOf = ({ step, voiced }) => ({
   moved: voiced.moved,
   pinned: voiced.pinned,
   missed: voiced.missedTopNote,
-  topName: step.topNote && noteNames(voiced.chord, [step.topNote], { octaves: true })[0],
+  topName: step.topNote && nameWithOctave(voiced.chord, step.topNote),
 });
 
 /** One step of the timeline, after the semitones moved to reach it. It follows its own edits. */

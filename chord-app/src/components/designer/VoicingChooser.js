@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exploreVoicings, noteNames, topNoteChoices } from '../../engine';
+import { exploreVoicings, topNoteChoices } from '../../engine';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { spelledNotes } from '../../utils/voicingText';
+import { nameWithOctave, spelledNotes } from '../../utils/voicingText';
 import ChipGroup from '../ChipGroup';
 import ErrorText from '../ErrorText';
 
@@ -27,7 +27,6 @@ export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, o
   if (isOldChord || hasMoved) setFirst(voiced);
   const rows = [first, ...listed.filter((row) => !locked && row.voicing.id !== first.voicing.id)];
   const topChoices = topNote === null || tops.includes(topNote) ? tops : [topNote, ...tops];
-  const topName = (note) => noteNames(chord, [note], { octaves: true })[0];
   const auto = { value: AUTO, label: t('step.auto'), locked };
   return (
     <>
@@ -52,11 +51,16 @@ export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, o
         label={t('step.topNote')}
         scroll
         music
-        options={[auto, ...topChoices.map((value) => ({ value, label: topName(value), locked }))]}
+        options={[
+          auto,
+          ...topChoices.map((value) => ({ value, label: nameWithOctave(chord, value), locked })),
+        ]}
         selected={topNote ?? AUTO}
         onSelect={(note) => onTopNote(note === AUTO ? null : note)}
       />
-      <ErrorText>{missedTopNote && t('step.topMissed', { name: topName(topNote) })}</ErrorText>
+      <ErrorText>
+        {missedTopNote && t('step.topMissed', { name: nameWithOctave(chord, topNote) })}
+      </ErrorText>
     </>
   );
 }
