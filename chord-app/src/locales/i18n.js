@@ -6,12 +6,12 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { LANGUAGES } from '../constants/languages';
-import de from './de.json';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import ja from './ja.json';
-import pt from './pt.json';
+import de from './de';
+import en from './en';
+import es from './es';
+import fr from './fr';
+import ja from './ja';
+import pt from './pt';
 
 /** The first of the device's languages that the app speaks, or English. */
 export const deviceLanguage = () =>
