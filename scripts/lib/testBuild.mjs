@@ -5,7 +5,9 @@ import { makeKeys } from '../../backend/src/keys.js';
 import { exportRelease, ROOT } from './expo.mjs';
 
 export const TEST_BUILD = path.resolve(ROOT, process.env.TEST_BUILD_DIR ?? '.test-build');
-export const TEST_BACKEND_URL = 'http://127.0.0.1:4174';
+// The web build is served on this port, and the backend on the next.
+export const TEST_PORT = Number(process.env.TEST_PORT ?? 4173);
+export const TEST_BACKEND_URL = `http://127.0.0.1:${TEST_PORT + 1}`;
 
 /** The test build's throwaway keys. They are kept beside it, so rebuilds can use Metro's cache. */
 export function testKeys() {

@@ -2,7 +2,9 @@ import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
-export const WEB_ORIGIN = 'http://127.0.0.1:4173';
+import { TEST_PORT } from '../../../scripts/lib/testBuild.mjs';
+
+export const WEB_ORIGIN = `http://127.0.0.1:${TEST_PORT}`;
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
