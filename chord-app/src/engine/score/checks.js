@@ -23,6 +23,6 @@ export function checkRhythm(progression, steps) {
 
 export function checkVoicing(notes, field) {
   const ascends = (note, index) => isWhole(note, index === 0 ? 0 : notes[index - 1] + 1, 127);
-  const fits = Array.isArray(notes) && notes.length > 0 && notes.every(ascends);
+  const fits = Array.isArray(notes) && notes.every(ascends);
   demand(fits, field, 'ascending MIDI notes', notes);
 }

@@ -5,6 +5,7 @@ import { eighthTick, stepSpans } from './timing.js';
 /** The events of one step, given its entry in `stepSpans`. They depend on no other step. */
 export function stepEvents({ style, swing }, span, notes, field = 'voicing') {
   checkVoicing(notes, field);
+  if (notes.length === 0) return [];
   const eighths = Array.from({ length: span.eighthCount }, (_, index) => span.firstEighth + index);
   const places = eighths.map((eighth) => eighth % (barBeats(style) * 2));
   const ringing = new Map();

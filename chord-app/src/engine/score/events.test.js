@@ -111,8 +111,13 @@ test.each([
   ['steps[0].durationBeats', {}, ['4'], [C]],
   ['voicings must', {}, [4, 4], [C]],
   ['voicings[0]', {}, [4], [[64, 60]]],
-  ['voicings[0]', {}, [4], [[]]],
+  ['voicings[0]', {}, [4], [null]],
 ])('a bad record is refused by name: %s', (field, changes, beats, voicings) => {
   const progression = { tempo: 120, style: 'block', swing: 0, ...changes };
   expect(() => noteEvents(progression, stepsOf(beats), voicings)).toThrow(field);
+});
+
+test.each(['block', 'up', 'down', 'pop', 'waltz'])('a rest is silent in %s', (style) => {
+  const events = eventsOf(style, [2, 2], [[], [60, 64]]);
+  expect(Math.min(...events.map((event) => event.startTick))).toBe(960);
 });

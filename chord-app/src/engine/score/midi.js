@@ -48,15 +48,15 @@ const noteMessages = (events) =>
     ])
     .sort((a, b) => a.tick - b.tick || a.bytes[0] - b.bytes[0] || a.bytes[1] - b.bytes[1]);
 
-/** One pass of a progression, voiced as the app shows it, as a Standard MIDI File. */
-export function midiFile(progression, steps, { reach } = {}) {
+/** One pass as a Standard MIDI File: of the given `voicings`, or else led for a hand's `reach`. */
+export function midiFile(progression, steps, { reach, voicings } = {}) {
   const spans = stepSpans(progression, steps);
   demand(steps.length > 0, 'steps', 'one step or more', steps);
   const { endTick } = spans[spans.length - 1];
-  const voicings = leadVoices(steps, leadingOptions(progression, reach));
+  const notes = voicings ?? leadVoices(steps, leadingOptions(progression, reach));
   const tracks = [
     track(conductorMessages(progression), endTick),
-    track(noteMessages(noteEvents(progression, steps, voicings)), endTick),
+    track(noteMessages(noteEvents(progression, steps, notes)), endTick),
   ];
   const header = [FORMAT, tracks.length, TICKS_PER_BEAT].flatMap((value) => bigEndian(value, 2));
   return new Uint8Array(chunk('MThd', header).concat(...tracks));

@@ -8,31 +8,50 @@ import { nearestPath } from './nearest.js';
 import { readOptions } from './options.js';
 import { smoothPath } from './smooth.js';
 
+const REST = Object.freeze({
+  chord: null,
+  voicing: null,
+  inversion: null,
+  family: null,
+  pinned: false,
+  missedTopNote: false,
+  moved: null,
+});
+
+const isRest = (step) => step?.chord === null;
+
 function resolve(steps, options) {
   if (!Array.isArray(steps)) throw new TypeError('Invalid steps: expected an array');
-  const pools = steps.map((step, index) => poolOf(step ?? {}, options, index === 0));
+  const played = steps.filter((step) => !isRest(step));
+  const pools = played.map((step, index) => poolOf(step ?? {}, options, index === 0));
   const path = options.leading === 'smooth' ? smoothPath(pools, options.loop) : nearestPath(pools);
   return { pools, path };
 }
 
 /**
- * The MIDI notes of each ProgressionStep, in array order.
+ * The MIDI notes of each ProgressionStep, in array order. A rest, whose chord is null, has none.
  * Options: `family`, `reach`, `leading`, `loop` and `autoInversions`.
  */
 export function leadVoices(steps, options) {
-  return resolve(steps, readOptions(options)).path.map(({ notes }) => notes.slice());
+  const { path } = resolve(steps, readOptions(options));
+  let index = 0;
+  return steps.map((step) => (isRest(step) ? [] : path[index++].notes.slice()));
 }
 
 /**
  * What `leadVoices` chose, for the screens. Each step gives its `voicing`, its `chord` in the
  * `inversion` chosen, the `family` used, whether it is `pinned` or `missedTopNote`, and the
  * semitones `moved` to reach it (null for the first step, unless the progression loops).
+ * Given `voicings` from an earlier `leadVoices`, it describes those notes instead.
  */
-export function describeSteps(steps, options) {
+export function describeSteps(steps, options, voicings) {
   const read = readOptions(options);
-  const { pools, path } = resolve(steps, read);
-  return path.map(({ notes, row }, index) => {
-    const step = steps[index];
+  const { pools, path: led } = resolve(steps, read);
+  const path = voicings?.filter((notes) => notes.length > 0).map((notes) => ({ notes })) ?? led;
+  let index = -1;
+  return steps.map((step) => {
+    if (isRest(step)) return REST;
+    const { notes, row = { notes } } = path[++index];
     const chord = overBass(step.chord, pitchClass(notes[0]));
     const previous = path[index - 1] ?? (read.loop ? path[path.length - 1] : null);
     return {
