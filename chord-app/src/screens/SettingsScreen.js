@@ -15,7 +15,7 @@ import SliderRow from '../components/SliderRow';
 import SwitchRow from '../components/SwitchRow';
 import { LANGUAGES } from '../constants/languages';
 import { VOLUME } from '../constants/limits';
-import { REACHES } from '../engine';
+import { NOTATIONS, REACHES } from '../engine';
 import { chooseDefaultSpelling } from '../stores/chordStore';
 import { useEntitlementStore } from '../stores/entitlementStore';
 import { useLocks } from '../stores/gate';
@@ -65,6 +65,13 @@ export default function SettingsScreen({ navigation }) {
             </AppText>
             <SpellingChips spelling={settings.defaultSpelling} onSelect={chooseDefaultSpelling} />
           </View>
+          <ChipGroup
+            label={t('settings.notation')}
+            columns={2}
+            options={NOTATIONS.map((value) => ({ value, label: t(`settings.notations.${value}`) }))}
+            selected={settings.notation}
+            onSelect={setter('notation')}
+          />
           <SwitchRow
             label={t('settings.keyLabels')}
             value={settings.showKeyLabels}

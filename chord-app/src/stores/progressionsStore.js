@@ -2,13 +2,14 @@ import { nanoid } from 'nanoid/non-secure';
 import { is } from 'valibot';
 import { create } from 'zustand';
 
-import { barBeats, DEFAULT_VOICING } from '../engine';
+import { barBeats, PRESETS } from '../engine';
 import i18n from '../locales/i18n';
 import { PROGRESSION } from '../services/storage/records';
 import StorageService from '../services/storage/StorageService';
 import { numberedName } from '../utils/typedText';
 import { passGate } from './gate';
 import { watchSave } from './saveStore';
+import { changeSettings, useSettingsStore } from './settingsStore';
 import { showToast } from './toastStore';
 
 const DEFAULTS = {
@@ -19,7 +20,7 @@ const DEFAULTS = {
   metronome: false,
   countIn: false,
   beatsPerBar: 4,
-  voicing: DEFAULT_VOICING,
+  bassTrack: false,
 };
 
 /**
@@ -76,7 +77,7 @@ function saveNew(fields, steps) {
 /** Gives the new progression's id, or null. */
 export function createProgression() {
   const name = numberedName(i18n.t('progressions.defaultName'), names(), 1);
-  return saveNew({ ...DEFAULTS, name }, []);
+  return saveNew({ ...DEFAULTS, name, voicing: PRESETS[useSettingsStore.getState().preset] }, []);
 }
 
 export async function duplicateProgression(id) {
@@ -95,6 +96,13 @@ export function changeProgression(id, changes) {
   const changed = { ...progression, ...changes };
   changed.beatsPerBar = barBeats(changed.style);
   return is(PROGRESSION, changed) && savePiece({ progression: changed, steps });
+}
+
+/** Gives a progression a preset's voicing, which new progressions then start with too. */
+export function choosePreset(id, preset) {
+  const chosen = changeProgression(id, { voicing: PRESETS[preset] });
+  if (chosen) changeSettings({ preset });
+  return chosen;
 }
 
 export async function renameProgression(id, name) {

@@ -13,6 +13,8 @@ const DEFAULTS = {
   metronomeVolume: 0.7,
   showKeyLabels: true,
   reach: DEFAULT_REACH,
+  preset: 'close',
+  notation: 'english',
   lastChord: DEFAULT_CHORD,
 };
 

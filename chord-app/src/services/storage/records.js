@@ -3,14 +3,17 @@ import * as v from 'valibot';
 import { LANGUAGES } from '../../constants/languages';
 import { DURATION_BEATS, SWING_PERCENT, TEMPO_BPM, VOLUME } from '../../constants/limits';
 import {
+  DEFAULT_VOICING,
   FAMILIES,
   HIGHEST_NOTE,
   isChord,
-  LEADINGS,
   LOWEST_NOTE,
+  NOTATIONS,
+  PRESETS,
   REACHES,
   SPELLINGS,
   STYLES,
+  VOICING_CHOICES,
 } from '../../engine';
 import { readName } from '../../utils/typedText';
 
@@ -33,6 +36,8 @@ export const SETTINGS = v.object({
   metronomeVolume: between(VOLUME),
   showKeyLabels: v.boolean(),
   reach: v.picklist(REACHES),
+  preset: v.optional(v.picklist(Object.keys(PRESETS)), 'close'),
+  notation: v.optional(v.picklist(NOTATIONS), 'english'),
   lastChord: chord,
 });
 
@@ -49,20 +54,25 @@ export const PROGRESSION = v.object({
   metronome: v.boolean(),
   countIn: v.boolean(),
   beatsPerBar: v.picklist([3, 4]),
-  voicing: v.object({
-    family: v.picklist(FAMILIES),
-    leading: v.picklist(LEADINGS),
-    autoInversions: v.boolean(),
-  }),
+  bassTrack: v.optional(v.boolean(), false),
+  voicing: v.object(
+    Object.fromEntries(
+      Object.entries(VOICING_CHOICES).map(([option, choices]) => [
+        option,
+        v.optional(v.picklist(choices), DEFAULT_VOICING[option]),
+      ])
+    )
+  ),
   createdAt: date,
   updatedAt: date,
 });
 
 export const STEP = v.object({
   id,
-  chord,
+  chord: v.nullable(chord),
   // The engine judges a pin, and leads the step freely if it is no good.
   voicingNotes: v.nullable(v.array(v.number())),
+  voicingFamily: v.nullish(v.picklist(FAMILIES)),
   topNote: v.nullable(stepped({ min: LOWEST_NOTE, max: HIGHEST_NOTE, step: 1 })),
   durationBeats: stepped(DURATION_BEATS),
 });
