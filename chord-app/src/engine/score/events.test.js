@@ -117,7 +117,7 @@ test.each([
   expect(() => noteEvents(progression, stepsOf(beats), voicings)).toThrow(field);
 });
 
-test.each(['block', 'up', 'down', 'pop', 'waltz'])('a rest is silent in %s', (style) => {
-  const events = eventsOf(style, [2, 2], [[], [60, 64]]);
+test.each(STYLES)('a rest is silent in %s', (style) => {
+  const events = noteEvents({ tempo: 120, style, swing: 0 }, stepsOf([2, 2]), [[], C]);
   expect(Math.min(...events.map((event) => event.startTick))).toBe(960);
 });
