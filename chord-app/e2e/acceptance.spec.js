@@ -48,7 +48,7 @@ test('3. Free Explorer limit', async ({ app }) => {
 
   const locked = app.byId('locked-voicing');
   await expect(locked).toHaveText(Array(12).fill('Unlock with Pro'));
-  await expect(locked.locator('feGaussianBlur')).toHaveCount(12);
+  await expect(locked.getByTestId('blur')).toHaveCount(12);
   await locked.first().tap();
   await expect(app.heading('Upgrade to Pro')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import {
   waitForRecording,
 } from './support/audio.js';
 import { expect, test } from './support/test.js';
+import { touchAll, touchDrag } from './support/touch.js';
 
 test.beforeEach(({ page }) => recordAudio(page));
 
@@ -17,6 +18,41 @@ test('a key sounds while it is still held', async ({ app, page }) => {
   await clearRecording(page);
   await app.button('A4').hover();
   await page.mouse.down();
+  await waitForRecording(page, 1);
+  expect(soundingNotes(await readRecording(page), [67, 68, 69, 70, 71])).toEqual([69]);
+});
+
+test('five fingers sound five keys together', async ({ app, page }) => {
+  const notes = [60, 62, 64, 66, 69];
+  await app.open();
+  await clearRecording(page);
+  const lift = await touchAll(notes.map((note) => app.byId(new RegExp(`^key-${note}`))));
+  await expect(page.getByTestId(/^held-/)).toHaveCount(5);
+  await clearRecording(page);
+  await waitForRecording(page, 0.6);
+  const octave = Array.from({ length: 12 }, (_, index) => 60 + index);
+  expect(soundingNotes(await readRecording(page), octave)).toEqual(notes);
+  await lift();
+  await expect(page.getByTestId(/^held-/)).toHaveCount(0);
+});
+
+test('a swipe scrolls the keys and leaves no note ringing', async ({ app, page }) => {
+  await app.open();
+  await clearRecording(page);
+  const key = app.button('A4');
+  const before = await key.boundingBox();
+  await touchDrag(key, { dx: -120 });
+  await expect.poll(async () => (await key.boundingBox()).x).toBeLessThan(before.x - 60);
+  await expect(page.getByTestId(/^held-/)).toHaveCount(0);
+  await clearRecording(page);
+  await waitForRecording(page, 0.6);
+  expect(loudnessDb(excerpt(await readRecording(page), 0.3, 0.6))).toBeLessThan(-100);
+});
+
+test('Enter sounds the key that has the focus', async ({ app, page }) => {
+  await app.open();
+  await clearRecording(page);
+  await app.button('A4').press('Enter');
   await waitForRecording(page, 1);
   expect(soundingNotes(await readRecording(page), [67, 68, 69, 70, 71])).toEqual([69]);
 });

@@ -5,31 +5,55 @@ import { pieceOf, useProgressionsStore } from './progressionsStore';
 import { useSettingsStore } from './settingsStore';
 import { voicedSteps } from './voicedSteps';
 
-const STOPPED = { playingId: null, stepId: null, beat: null };
+const STOPPED = { playingId: null, stepId: null, beat: null, sounding: null };
 
-/** The progression that is playing, its step (null in the count-in) and the beat of the bar. */
+/**
+ * The progression that is playing, its step (null in the count-in) and the beat of the bar.
+ * `sounding` is the `{ chord, voicing }` that is heard, even once its step has been edited or
+ * deleted. It is null in the count-in and in a rest.
+ */
 export const usePlaybackStore = create(() => ({ ...STOPPED, soundAvailable: true }));
 
 const { getState, setState } = usePlaybackStore;
 
-export const { playChord, playKey, prepareChord, stop: stopSound } = SoundService;
+export const { dampKey, playChord, playKey, prepareChord, stop: stopSound } = SoundService;
 
-const songOf = (piece) => ({
-  ...piece,
-  voicings: voicedSteps(piece).map(({ voicing }) => voicing.notes),
-});
+function songOf(piece) {
+  const voiced = voicedSteps(piece);
+  return { ...piece, voiced, voicings: voiced.map(({ voicing }) => voicing?.notes ?? []) };
+}
 
-export function playProgression(id) {
+const voicedStep = ({ steps, voiced }, stepId) => {
+  const found = voiced[steps.findIndex((step) => step.id === stepId)];
+  return found?.voicing ? found : null;
+};
+
+/** Plays from the step `fromStepId`, or from the first. A loop restarts at the first. */
+export function playProgression(id, { fromStepId } = {}) {
   // Whatever was playing reports its end now, before this one is marked as playing.
   stopSound();
   setState({ playingId: id });
-  SoundService.play(songOf(pieceOf(id)), { onPosition: setState, onEnd: () => setState(STOPPED) });
+  SoundService.play(songOf(pieceOf(id)), {
+    fromStepId,
+    onPosition: ({ stepId, beat, song }) =>
+      setState({ stepId, beat, sounding: voicedStep(song, stepId) }),
+    onEnd: () => setState(STOPPED),
+  });
+}
+
+/**
+ * Plays an unsaved `{ progression, steps, voicings }` once, and leaves the store at rest. It calls
+ * `onPosition({ stepId, beat })` as it goes, and `onEnd()` once however it ends.
+ */
+export function playOnce(song, { onPosition, onEnd } = {}) {
+  const progression = { ...song.progression, loop: false };
+  SoundService.play({ ...song, progression }, { onPosition, onEnd });
 }
 
 /** Sounds one step's voicing, unless the progression is playing and will get to it. */
 export function auditionStep(id, stepId) {
-  const { steps, voicings } = songOf(pieceOf(id));
-  if (!getState().playingId) playChord(voicings[steps.findIndex((step) => step.id === stepId)]);
+  const step = voicedStep(songOf(pieceOf(id)), stepId);
+  if (step && !getState().playingId) playChord(step.voicing.notes);
 }
 
 useProgressionsStore.subscribe(({ pieces }, before) => {

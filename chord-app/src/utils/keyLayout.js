@@ -23,20 +23,38 @@ export const notesBetween = (low, high) =>
 
 export const KEYBOARD_NOTES = notesBetween(LOWEST_NOTE, HIGHEST_NOTE);
 
-/** The lowest and highest note of some Voicings. */
-export const rangeOf = (voicings) => [
-  Math.min(...voicings.map((voicing) => voicing.rangeLow)),
-  Math.max(...voicings.map((voicing) => voicing.rangeHigh)),
-];
+/** The note under a point of the 61 keys, or null. `y` is a share of a white key's height. */
+export function noteAt(x, y) {
+  const isUnder = (note) => {
+    const { black, left, width } = keyBox(note, LOWEST_NOTE);
+    return x >= left && x < left + width && y >= 0 && y <= (black ? BLACK_KEY_SCALE : 1);
+  };
+  const under = KEYBOARD_NOTES.filter(isUnder);
+  return under.find(isBlackKey) ?? under[0] ?? null;
+}
+
+/** The left and right edges of the keys from `low` to `high`. */
+export function edgesOf([low, high], lowest = LOWEST_NOTE) {
+  const last = keyBox(high, lowest);
+  return [keyBox(low, lowest).left, last.left + last.width];
+}
+
+const MIDDLE_C = 60;
+
+/** The lowest and highest note of some Voicings. Rests are null, and alone give middle C. */
+export function rangeOf(voicings) {
+  const notes = voicings.flatMap((voicing) => voicing?.notes ?? []);
+  return notes.length > 0 ? [Math.min(...notes), Math.max(...notes)] : [MIDDLE_C, MIDDLE_C];
+}
+
+/** `[hand, [low, high]]` for each hand that plays in a Voicing. */
+export const handRanges = ({ hands = {} }) =>
+  Object.entries(hands)
+    .filter(([, notes]) => notes.length > 0)
+    .map(([hand, notes]) => [hand, [notes[0], notes.at(-1)]]);
 
 // Few widths, so that the keys keep their size from one chord to the next.
 const KEY_WIDTHS = [28, 22, 18, 14];
-
-/** The left and right edges of a range of notes on the 61-key keyboard. */
-function edgesOf([low, high]) {
-  const last = keyBox(high, LOWEST_NOTE);
-  return [keyBox(low, LOWEST_NOTE).left, last.left + last.width];
-}
 
 /** The widest keys with which a range fits a view. A tablet gets all 61. */
 export function keyWidthFor(range, viewWidth) {

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { FeGaussianBlur, Filter, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
 import { passGate } from '../../stores/gate';
@@ -10,8 +10,10 @@ import AppText from '../AppText';
 import Tappable from '../Tappable';
 
 // Two lines of text and a row of keys. It is the same for every row, and holds no real notes.
-const PLACEHOLDER =
-  'M16 12h70v12H16zM16 30h44v6H16zM16 44h30v18H16zM52 44h30v18H52zM88 44h30v18H88z';
+const PLACEHOLDER = 'M22 17h58M22 34h32M24 54h16M60 54h16M96 54h16';
+// Faint strokes of growing width blur it. An SVG filter would make Android build a RenderScript
+// context each time that a row is drawn.
+const BLUR_WIDTHS = [4, 6, 8, 10, 12, 14, 16, 18];
 
 function LockedRow({ rank }) {
   const { t } = useTranslation();
@@ -23,10 +25,11 @@ function LockedRow({ rank }) {
       style={styles.card}
     >
       <Svg width={132} height={74}>
-        <Filter id={`blur${rank}`} x="-20%" y="-30%" width="140%" height="160%">
-          <FeGaussianBlur stdDeviation={4} />
-        </Filter>
-        <Path d={PLACEHOLDER} fill={COLORS.muted} opacity={0.6} filter={`url(#blur${rank})`} />
+        <G testID="blur" stroke={COLORS.muted} strokeOpacity={0.06} strokeLinecap="round">
+          {BLUR_WIDTHS.map((width) => (
+            <Path key={width} d={PLACEHOLDER} fill="none" strokeWidth={width} />
+          ))}
+        </G>
       </Svg>
       <View style={styles.prompt}>
         <Lock size={16} color={COLORS.amber} />

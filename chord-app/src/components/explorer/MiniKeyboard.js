@@ -1,7 +1,9 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { COLORS, HAND_COLORS, PIANO_COLORS } from '../../constants/tokens';
-import { BLACK_KEY_SCALE, keyBox, notesBetween } from '../../utils/keyLayout';
+import { isBlackKey } from '../../engine';
+import { BLACK_KEY_SCALE, edgesOf, handRanges, keyBox, notesBetween } from '../../utils/keyLayout';
+import { keysPath } from '../../utils/keyPaths';
 
 // In the drawing's own units, of which a white key is ten wide.
 const KEY = 10;
@@ -10,29 +12,37 @@ const HAND_ROW = 5;
 const FEWEST_OCTAVES = 3;
 const SHOWN_HEIGHT = 36;
 
-function keysPath(boxes, black) {
-  const height = black ? HEIGHT * BLACK_KEY_SCALE : HEIGHT;
-  return boxes
-    .filter((box) => box.black === black)
-    .map(({ left, width }) => `M${left * KEY} 0h${width * KEY}v${height}h${-width * KEY}z`)
-    .join('');
+// Every row of a list, and most lists, have the same keys at rest.
+const restingPaths = new Map();
+
+function whiteAndBlack(notes, size) {
+  const white = notes.filter((note) => !isBlackKey(note));
+  return [keysPath(white, size), keysPath(notes.filter(isBlackKey), size)];
 }
+
+function keysAtRest(size) {
+  const count = size.highest - size.lowest;
+  if (!restingPaths.has(count)) {
+    restingPaths.set(count, whiteAndBlack(notesBetween(size.lowest, size.highest), size));
+  }
+  return restingPaths.get(count);
+}
+
+const FILLS = [PIANO_COLORS.white[0], PIANO_COLORS.case, COLORS.purple, COLORS.lilac];
 
 /** A Voicing on whole octaves around `low` to `high`. It is a few paths, so long lists stay quick. */
 export default function MiniKeyboard({ voicing, low, high, showHands }) {
-  const first = low - (low % 12);
-  const octaves = Math.max(FEWEST_OCTAVES, Math.ceil((high - first) / 12));
-  const box = (note) => keyBox(note, first);
-  const all = notesBetween(first, first + 12 * octaves).map(box);
-  const lit = voicing.notes.map(box);
-  const bass = lit[0];
-  const layers = [
-    [all, false, PIANO_COLORS.white[0]],
-    [lit, false, COLORS.purple],
-    [all, true, PIANO_COLORS.case],
-    [lit, true, COLORS.lilac],
-  ];
-  const hands = Object.entries(voicing.hands).filter(([, notes]) => showHands && notes.length > 0);
+  const lowest = low - (low % 12);
+  const octaves = Math.max(FEWEST_OCTAVES, Math.ceil((high - lowest) / 12));
+  const highest = lowest + 12 * octaves;
+  const size = { lowest, highest, keyWidth: KEY, keyHeight: HEIGHT, radius: 0 };
+  const paths = [...keysAtRest(size), ...whiteAndBlack(voicing.notes, size)];
+  const bass = voicing.notes.includes(voicing.bass) && keyBox(voicing.bass, lowest);
+  const bracket = ([hand, range]) => {
+    const [left, right] = edgesOf(range, lowest);
+    const d = `M${left * KEY} ${HEIGHT + 3}H${right * KEY}`;
+    return <Path key={hand} d={d} stroke={COLORS[HAND_COLORS[hand]]} strokeWidth={2} />;
+  };
   return (
     <Svg
       width="100%"
@@ -40,27 +50,25 @@ export default function MiniKeyboard({ voicing, low, high, showHands }) {
       viewBox={`0 0 ${(7 * octaves + 1) * KEY} ${HEIGHT + HAND_ROW}`}
       preserveAspectRatio="xMinYMid meet"
     >
-      {layers.map(([boxes, black, fill]) => (
+      {FILLS.map((fill, index) => (
         <Path
           key={fill}
-          d={keysPath(boxes, black)}
+          d={paths[index]}
           fill={fill}
           stroke={PIANO_COLORS.case}
           strokeWidth={0.6}
         />
       ))}
-      <Circle
-        cx={bass.centre * KEY}
-        cy={(bass.black ? HEIGHT * BLACK_KEY_SCALE : HEIGHT) - 5}
-        r={2.8}
-        fill={COLORS.amber}
-        stroke={COLORS.onBright}
-      />
-      {hands.map(([hand, notes]) => {
-        const last = box(notes[notes.length - 1]);
-        const d = `M${box(notes[0]).left * KEY} ${HEIGHT + 3}H${(last.left + last.width) * KEY}`;
-        return <Path key={hand} d={d} stroke={COLORS[HAND_COLORS[hand]]} strokeWidth={2} />;
-      })}
+      {bass && (
+        <Circle
+          cx={bass.centre * KEY}
+          cy={(bass.black ? HEIGHT * BLACK_KEY_SCALE : HEIGHT) - 5}
+          r={2.8}
+          fill={COLORS.amber}
+          stroke={COLORS.onBright}
+        />
+      )}
+      {showHands && handRanges(voicing).map(bracket)}
     </Svg>
   );
 }

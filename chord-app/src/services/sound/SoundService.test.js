@@ -36,11 +36,11 @@ function songOf(symbols, changes, durationBeats = 2) {
     progression: { tempo: 120, style: 'block', swing: 0, loop: false, ...changes },
     steps: ids.map((id) => ({
       id,
-      chord: parseChord(id),
+      chord: id === 'rest' ? null : parseChord(id),
       voicingNotes: CHORDS[id],
       durationBeats,
     })),
-    voicings: ids.map((id) => CHORDS[id]),
+    voicings: ids.map((id) => CHORDS[id] ?? []),
   };
 }
 
@@ -60,7 +60,7 @@ function launch(twin) {
   sound.start({ onAvailability });
 }
 
-const play = (song) => sound.play(song, { onPosition, onEnd });
+const play = (song, fromStepId) => sound.play(song, { fromStepId, onPosition, onEnd });
 const goToBackground = () => AppState.addEventListener.mock.lastCall[1]('background');
 const stepsShown = () =>
   onPosition.mock.calls.map(([{ stepId }]) => stepId).filter((id, at, ids) => id !== ids[at - 1]);
@@ -203,6 +203,43 @@ describe.each([
         ...['C 0', 'C 1', 'Dm 2', 'Dm 0'],
         ...['C 0', 'C 1'],
       ]);
+    });
+
+    test('a chosen step is counted in up to its own beat, and the loop restarts at the first', async () => {
+      play(songOf('C Dm', { countIn: true, loop: true }), 'Dm');
+      await wait(3.75);
+      expect(onPosition.mock.calls.map(([{ stepId, beat }]) => `${stepId} ${beat}`)).toEqual([
+        ...['null 2', 'null 3', 'null 0', 'null 1'],
+        ...['Dm 2', 'Dm 3', 'C 0', 'C 1'],
+      ]);
+      expect([chordAt(2), chordAt(3)]).toEqual([CHORDS.Dm, CHORDS.C]);
+    });
+
+    test.each([
+      ['moved', 'Dm F C Em', 'Dm'],
+      ['deleted', 'C Em F', 'Em'],
+    ])('a chosen step that is %s in the count-in still sets the start', async (_, after, first) => {
+      play(songOf('C Dm Em F', { countIn: true }), 'Dm');
+      await wait(0.5);
+      sound.update(songOf(after, { countIn: true }));
+      await wait(2);
+      expect(stepsShown()).toEqual([null, first]);
+    });
+
+    test('a rest keeps its time and the metronome', async () => {
+      play(songOf('C rest Dm', { metronome: true }));
+      await wait(3);
+      expect(loudnessDb(excerpt(heard(), 1.1, 1.45))).toBe(SILENT_DB);
+      expect(loudnessDb(excerpt(heard(), 1.45, 1.6))).toBeGreaterThan(-20);
+      expect(chordAt(2.1)).toEqual(CHORDS.Dm);
+    });
+
+    test('a damped key falls silent', async () => {
+      sound.playKey(60);
+      await wait(0.1);
+      sound.dampKey(60);
+      await wait(0.5);
+      expect(loudnessDb(excerpt(heard(), -0.4))).toBe(SILENT_DB);
     });
 
     test('the count-in clicks for a bar with an accent, though the metronome is off', async () => {

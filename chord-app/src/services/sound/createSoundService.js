@@ -7,7 +7,7 @@ const PREPARE_DELAY_MS = 120;
 
 /**
  * All that the platforms share. `openOutput` resolves, once the samples are in, to the rest:
- * `{ setVolumes, prepareChord, playChord, playKey, silence, openTrack }`.
+ * `{ setVolumes, prepareChord, playChord, playKey, dampKey, silence, openTrack }`.
  */
 export function createSoundService({ openOutput, clock: bareClock }) {
   let onAvailability;
@@ -89,10 +89,11 @@ export function createSoundService({ openOutput, clock: bareClock }) {
   }
 
   function beginPlayback() {
-    const { song, onPosition } = playback;
+    const { song, fromStepId, onPosition } = playback;
     output.silence();
     playback.transport = createTransport({
       song,
+      fromStepId,
       track: output.openTrack({ onInterrupt: endPlayback }),
       clock,
       onPosition: (position) => onPosition?.(position),
@@ -132,12 +133,18 @@ export function createSoundService({ openOutput, clock: bareClock }) {
       whenOpen('chord', () => output.playChord(notes));
     },
 
-    playKey: (note) => whenOpen('key', () => output.playKey(note)),
+    playKey: (note) => whenOpen(`key ${note}`, () => output.playKey(note)),
+
+    /** Takes back a key that turned out to be the start of a swipe. */
+    dampKey(note) {
+      waiting.delete(`key ${note}`);
+      output?.dampKey(note);
+    },
 
     /** Plays `{ progression, steps, voicings }`. A song already playing ends first. */
-    play(song, { onPosition, onEnd } = {}) {
+    play(song, { fromStepId, onPosition, onEnd } = {}) {
       endPlayback();
-      playback = { song, onPosition, onEnd };
+      playback = { song, fromStepId, onPosition, onEnd };
       if (song.steps.length === 0) endPlayback();
       else whenOpen('song', beginPlayback);
     },

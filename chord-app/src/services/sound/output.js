@@ -45,6 +45,7 @@ export async function openOutput(host) {
     prepareChord: chords.prepare,
     playChord: chords.play,
     playKey: (note) => keys.play([note]),
+    dampKey: keys.silence,
     silence: () => [chords, keys].forEach((rotation) => rotation.silence()),
     openTrack: ({ onInterrupt }) =>
       openTrack({ decks: songDecks, mixPassage, clock: host.clock, onInterrupt }),

@@ -64,7 +64,7 @@ export async function openOutput({ clock, onSound, onFailure }) {
       cancelRest();
       channel.fadeOut();
     };
-    if (ringing[kind].push(fadeOut) > POLYPHONY[kind]) ringing[kind].shift()();
+    if (ringing[kind].push({ notes, fadeOut }) > POLYPHONY[kind]) ringing[kind].shift().fadeOut();
     wake();
   }
 
@@ -79,8 +79,11 @@ export async function openOutput({ clock, onSound, onFailure }) {
     prepareChord: (notes) => (prepared = headOf(notes)),
     playChord: (notes) => strike('chord', notes),
     playKey: (note) => strike('key', [note]),
+    dampKey: (note) => ringing.key.findLast(({ notes }) => notes[0] === note)?.fadeOut(),
     silence() {
-      Object.values(ringing).forEach((fades) => fades.splice(0).forEach((fadeOut) => fadeOut()));
+      Object.values(ringing).forEach((fades) =>
+        fades.splice(0).forEach(({ fadeOut }) => fadeOut())
+      );
     },
     openTrack() {
       wake();

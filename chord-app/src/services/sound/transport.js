@@ -13,14 +13,14 @@ const isSame = (a, b) =>
  *   feed(passages)   takes the next passages; called on every tick, mostly with none
  *   cutAt(sec)       forgets the passages from that one on
  */
-export function createTransport({ song, track, clock, onPosition, onFinish }) {
+export function createTransport({ song, fromStepId, track, clock, onPosition, onFinish }) {
   let score = layOut(song);
   let editedSong = null;
   let needsRemix = false;
   // What the track has been given, from the sounding passage on.
   let planned = [];
   let heardSec = 0;
-  let position = {};
+  let reported = null;
   let cancelTick;
 
   const lastPlanned = () => planned[planned.length - 1];
@@ -49,7 +49,8 @@ export function createTransport({ song, track, clock, onPosition, onFinish }) {
     const added = [];
     const isShort = () => lastPlanned().endSec - heardSec < (added.length > 0 ? needed : wanted);
     while (planned.length === 0 || isShort()) {
-      const passage = planned.length > 0 ? passageAfter(lastPlanned(), score) : firstPassage(score);
+      const passage =
+        planned.length > 0 ? passageAfter(lastPlanned(), score) : firstPassage(score, fromStepId);
       if (!passage) break;
       planned.push(passage);
       added.push(passage);
@@ -61,11 +62,11 @@ export function createTransport({ song, track, clock, onPosition, onFinish }) {
     const index = planned.findIndex((passage) => passage.endSec > heardSec);
     if (index < 0) return onFinish();
     planned = planned.slice(index);
-    const { stepId, marks } = planned[0];
-    const { beat } = marks.filter((mark) => mark.atSec <= heardSec).pop();
-    if (stepId === position.stepId && beat === position.beat) return;
-    position = { stepId, beat };
-    onPosition(position);
+    const [passage] = planned;
+    const mark = passage.marks.filter(({ atSec }) => atSec <= heardSec).pop();
+    if (mark === reported) return;
+    reported = mark;
+    onPosition({ stepId: passage.stepId, beat: mark.beat, song: passage.score });
   }
 
   function tick() {

@@ -4,6 +4,7 @@ import { SAMPLE_RATE } from './wav.js';
 /*
  * A passage is one playing of one step, or the count-in:
  *   stepId, score      what it was made from
+ *   index              its step's place in that score. The count-in lies just before its first step
  *   startSec, endSec   its place since Play, unrounded so that loops never drift
  *   marks              `{ atSec, beat }` for its start and each later beat
  *   notes, clicks      what sounds, in frames from its start
@@ -15,7 +16,7 @@ const range = (from, to) => Array.from({ length: to - from }, (_, index) => from
 /** A song with each step's place worked out, and nothing else: cheap even for 512 steps. */
 export const layOut = (song) => ({ ...song, spans: stepSpans(song.progression, song.steps) });
 
-function makePassage(score, startSec, { stepId, span, events, hasClicks }) {
+function makePassage(score, startSec, { stepId, index, span, events, hasClicks }) {
   const { tempo, style } = score.progression;
   const secondsIn = (tick) => (Math.max(0, tick - span.startTick) * 60) / (tempo * TICKS_PER_BEAT);
   // Rounded down, so that a passage never reaches into the next.
@@ -36,6 +37,7 @@ function makePassage(score, startSec, { stepId, span, events, hasClicks }) {
 
   return {
     stepId,
+    index,
     score,
     startSec,
     endSec: startSec + secondsIn(span.endTick),
@@ -50,23 +52,32 @@ function stepPassage(score, index, startSec) {
   const { progression, steps, voicings, spans } = score;
   return makePassage(score, startSec, {
     stepId: steps[index].id,
+    index,
     span: spans[index],
     events: stepEvents(progression, spans[index], voicings[index]),
     hasClicks: progression.metronome,
   });
 }
 
-export function firstPassage(score) {
-  if (!score.progression.countIn) return stepPassage(score, 0, 0);
-  const span = { startTick: 0, endTick: barBeats(score.progression.style) * TICKS_PER_BEAT };
-  return makePassage(score, 0, { stepId: null, span, events: [], hasClicks: true });
+const indexOf = (steps, id) => steps.findIndex((step) => step.id === id);
+
+/** The step `fromStepId`, or else the first. A count-in's bar leads up to that step's own beat. */
+export function firstPassage(score, fromStepId) {
+  const index = Math.max(0, indexOf(score.steps, fromStepId));
+  if (!score.progression.countIn) return stepPassage(score, index, 0);
+  const barTicks = barBeats(score.progression.style) * TICKS_PER_BEAT;
+  const { startTick } = score.spans[index];
+  const span = { startTick, endTick: startTick + barTicks };
+  const countIn = { stepId: null, index: index - 1, span, events: [], hasClicks: true };
+  return { ...makePassage(score, 0, countIn), nextStepId: fromStepId };
 }
 
 /** Where `score` goes on after a passage. If its step was deleted, the one before it decides. */
-function indexAfter({ stepId, score: playedScore }, score) {
-  const indexOf = (steps, id) => steps.findIndex((step) => step.id === id);
-  for (let played = indexOf(playedScore.steps, stepId); played >= 0; played--) {
-    const index = indexOf(score.steps, playedScore.steps[played].id);
+function indexAfter(passage, score) {
+  const chosen = indexOf(score.steps, passage.nextStepId);
+  if (chosen >= 0) return chosen;
+  for (let played = passage.index; played >= 0; played--) {
+    const index = indexOf(score.steps, passage.score.steps[played].id);
     if (index >= 0) return index + 1;
   }
   return 0;
