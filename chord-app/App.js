@@ -11,8 +11,8 @@ import { COLORS, FONTS } from './src/constants/tokens';
 import RootStack from './src/screens/RootStack';
 import { loadEntitlement } from './src/stores/entitlementStore';
 import { startSound } from './src/stores/playbackStore';
-import { loadProgressions } from './src/stores/progressionsStore';
 import { loadSettings } from './src/stores/settingsStore';
+import { watchStorage } from './src/stores/watchStorage';
 
 const FONT_FILES = {
   [FONTS.regular]: require('./assets/fonts/Inter-Regular.ttf'),
@@ -38,7 +38,7 @@ export default function App() {
     if (!ready) return;
     hideAsync();
     startSound();
-    loadProgressions();
+    return watchStorage();
   }, [ready]);
 
   return (

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../App';
+import { MIGRATION_PAUSE_MS } from '../src/constants/limits';
 import { useChordStore } from '../src/stores/chordStore';
 import { stopSound } from '../src/stores/playbackStore';
+import { useProgressionsStore } from '../src/stores/progressionsStore';
 import { hideToast } from '../src/stores/toastStore';
+import { useUndoStore } from '../src/stores/undoStore';
 import { grantPro, revokePro } from './pro';
 
 /** Lets promises, transitions and short timers finish, on the fake clock. */
@@ -15,12 +18,16 @@ export async function launchApp({ pro = false, storage = {} } = {}) {
   jest.useFakeTimers();
   stopSound();
   hideToast();
-  useChordStore.setState(useChordStore.getInitialState());
+  for (const store of [useChordStore, useProgressionsStore, useUndoStore]) {
+    store.setState(store.getInitialState(), true);
+  }
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(Object.entries(storage));
   await (pro ? grantPro() : revokePro());
   render(<App />);
   await settle();
+  // Whatever is stored in an older format is migrated once the first screen is up.
+  await settle(MIGRATION_PAUSE_MS * Object.keys(storage).length);
 }
 
 const ROLES = /^(button|radio|checkbox|switch|tab)$/;

@@ -1,7 +1,14 @@
-import { barBeats, DEFAULT_CHORD, DEFAULT_VOICING, parseChart } from '../../src/engine/index.js';
+import {
+  barBeats,
+  DEFAULT_CHORD,
+  DEFAULT_VOICING,
+  leadingOptions,
+  leadVoices,
+  parseChart,
+} from '../../src/engine/index.js';
 
 const DATE = '2027-01-05T10:00:00.000Z';
-const stored = (record) => JSON.stringify({ version: 1, ...record });
+const stored = (record) => JSON.stringify({ version: 2, ...record });
 
 export const settingsRecord = (changes) => ({
   settings: stored({
@@ -16,7 +23,7 @@ export const settingsRecord = (changes) => ({
   }),
 });
 
-function piece({ chart, style = 'block', ...fields }, index) {
+function storedProgression({ chart, style = 'block', ...fields }, index) {
   const progression = {
     id: `p${index}`,
     name: `Song ${index + 1}`,
@@ -38,15 +45,21 @@ function piece({ chart, style = 'block', ...fields }, index) {
     topNote: null,
     ...step,
   }));
-  return { progression, steps };
+  const reach = 'ninth';
+  const voicings = leadVoices(steps, leadingOptions(progression, reach));
+  return {
+    progression,
+    reach,
+    steps: steps.map((step, i) => ({ ...step, ledNotes: voicings[i] })),
+  };
 }
 
 /** What storage holds for some songs, each a `chart` and any fields of a Progression. */
 export function progressionRecords(songs) {
-  const pieces = songs.map(piece);
+  const all = songs.map(storedProgression);
   const summary = ({ progression, steps }) => ({ ...progression, stepCount: steps.length });
   return Object.fromEntries([
-    ['progressions', stored({ progressions: pieces.map(summary) })],
-    ...pieces.map((each) => [`steps:${each.progression.id}`, stored(each)]),
+    ['progressions', stored({ progressions: all.map(summary) })],
+    ...all.map((each) => [`steps:${each.progression.id}`, stored(each)]),
   ]);
 }

@@ -1,16 +1,22 @@
 import Slider from '@react-native-community/slider';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, TOUCH_TARGET } from '../constants/tokens';
+import { asPartOf } from '../stores/undoStore';
 import AppText from './AppText';
 import Stepper from './Stepper';
 import Tappable from './Tappable';
 
-/** A labelled slider over `{ min, max, step }`, with buttons for fine steps and for keyboards. */
+/**
+ * A labelled slider over `{ min, max, step }`, with buttons for fine steps and for keyboards. One
+ * drag undoes as one edit.
+ */
 export default function SliderRow({ label, readout, range, value, locked, onChange }) {
   const { t } = useTranslation();
   const { min, max, step } = range;
+  const drag = useRef(null);
   const change = (next) => {
     const snapped = Number((Math.round(next / step) * step).toFixed(2));
     const clamped = Math.min(max, Math.max(min, snapped));
@@ -41,7 +47,9 @@ export default function SliderRow({ label, readout, range, value, locked, onChan
             maximumValue={max}
             step={step}
             value={value}
-            onValueChange={change}
+            onSlidingStart={() => (drag.current = {})}
+            onValueChange={(next) => asPartOf(drag.current, () => change(next))}
+            onSlidingComplete={() => (drag.current = null)}
             minimumTrackTintColor={COLORS.lilac}
             maximumTrackTintColor={COLORS.control}
             thumbTintColor={COLORS.lilac}

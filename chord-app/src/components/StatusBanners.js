@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlaybackStore } from '../stores/playbackStore';
 import { retrySave, useSaveStore } from '../stores/saveStore';
+import { replaceUnreadableSettings, useSettingsStore } from '../stores/settingsStore';
 import Banner from './Banner';
 
-/** The two faults that matter on every screen: no sound, and edits that are not saved. */
+/** The faults that matter on every screen: no sound, and changes that are not being saved. */
 export default function StatusBanners() {
   const { t } = useTranslation();
   const soundAvailable = usePlaybackStore((state) => state.soundAvailable);
   const saveFailed = useSaveStore((state) => state.failed);
+  const settingsProblem = useSettingsStore((state) => state.problem);
   return (
     <>
       {!soundAvailable && <Banner message={t('status.noSound')} />}
@@ -17,6 +19,13 @@ export default function StatusBanners() {
           message={t('status.notSaved')}
           actionLabel={t('common.retry')}
           onAction={retrySave}
+        />
+      )}
+      {settingsProblem && (
+        <Banner
+          message={t('settings.unreadable')}
+          actionLabel={t('settings.replace')}
+          onAction={replaceUnreadableSettings}
         />
       )}
     </>

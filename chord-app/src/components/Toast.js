@@ -11,29 +11,36 @@ import Button from './Button';
 // High enough to leave the tab bar and the transport free.
 const CLEARANCE = 72;
 
-export default function Toast() {
+function Message({ toast }) {
   const { t } = useTranslation();
-  const toast = useToastStore((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
-  const message = toast && t(toast.message, toast.values);
+  const message = t(toast.message, toast.values);
 
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
-  if (!toast) return null;
   const act = () => {
-    hideToast();
+    hideToast(toast);
     toast.action.onPress();
   };
   return (
+    <View role="status" style={[styles.toast, !toast.action && styles.passive]}>
+      <AppText size="small" style={styles.message}>
+        {message}
+      </AppText>
+      {toast.action && <Button kind="quiet" label={t(toast.action.label)} onPress={act} />}
+    </View>
+  );
+}
+
+export default function Toast() {
+  const { toast, earlier } = useToastStore();
+  const { bottom } = useSafeAreaInsets();
+  if (!toast) return null;
+  // The earlier toast keeps its place, so that its button does not move under a finger.
+  return (
     <View style={[styles.holder, { bottom: bottom + CLEARANCE }]}>
-      <View role="status" style={[styles.toast, !toast.action && styles.passive]}>
-        <AppText size="small" style={styles.message}>
-          {message}
-        </AppText>
-        {toast.action && <Button kind="quiet" label={t(toast.action.label)} onPress={act} />}
-      </View>
+      {[toast, earlier].map((each) => each && <Message key={each.message} toast={each} />)}
     </View>
   );
 }
@@ -44,6 +51,7 @@ const styles = StyleSheet.create({
     left: SPACE.md,
     right: SPACE.md,
     alignItems: 'center',
+    gap: SPACE.xs,
     pointerEvents: 'box-none',
   },
   toast: {

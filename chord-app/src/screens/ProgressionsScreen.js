@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
-import Banner from '../components/Banner';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
+import BackupNote from '../components/progressions/BackupNote';
 import DeleteDialog from '../components/progressions/DeleteDialog';
 import ProgressionCard from '../components/progressions/ProgressionCard';
 import ReadOnlyBanner from '../components/progressions/ReadOnlyBanner';
@@ -29,9 +29,9 @@ export default function ProgressionsScreen({ navigation }) {
   const { t } = useTranslation();
   const { wide } = useScreenShape();
   const summaries = useWhileFocused(useProgressionsStore((state) => state.summaries));
-  const problem = useProgressionsStore((state) => state.problem);
   const locked = useLocks()('editProgressions');
   const [asking, setAsking] = useState(null);
+  const list = useRef(null);
 
   const open = async (id) => {
     if (id && (await openPiece(id))) navigation.navigate('Designer', { id });
@@ -40,9 +40,14 @@ export default function ProgressionsScreen({ navigation }) {
     const id = navigation.isFocused() && createProgression();
     if (id) navigation.navigate('Designer', { id });
   };
+  const duplicate = async (id) => {
+    // The copy is the last edited, so it is first in the list.
+    if (await duplicateProgression(id))
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
   const act = useStableCallback((action, summary) => {
     if (action === 'open') open(summary.id);
-    else if (action === 'duplicate') duplicateProgression(summary.id);
+    else if (action === 'duplicate') duplicate(summary.id);
     else if (passGate('editProgressions')) setAsking({ Ask: DIALOGS[action], summary });
   });
 
@@ -61,7 +66,6 @@ export default function ProgressionsScreen({ navigation }) {
         />
       }
     >
-      {problem && <Banner message={t(`progressions.leftOut.${problem}`)} />}
       {locked && summaries?.length > 0 && <ReadOnlyBanner />}
       {!summaries && (
         <ActivityIndicator
@@ -82,7 +86,9 @@ export default function ProgressionsScreen({ navigation }) {
       )}
       {summaries?.length > 0 && (
         <FlatList
+          ref={list}
           data={summaries}
+          ListHeaderComponent={BackupNote}
           initialNumToRender={8}
           maxToRenderPerBatch={4}
           windowSize={3}

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import AppText from '../components/AppText';
-import Banner from '../components/Banner';
 import ChipGroup from '../components/ChipGroup';
 import SpellingChips from '../components/chord/SpellingChips';
 import Page from '../components/Page';
 import ReadingColumn from '../components/ReadingColumn';
+import BackupPanel from '../components/settings/BackupPanel';
 import LinkRow from '../components/settings/LinkRow';
 import Panel from '../components/settings/Panel';
 import PurchaseCode from '../components/settings/PurchaseCode';
@@ -19,15 +19,11 @@ import { NOTATIONS, REACHES } from '../engine';
 import { chooseDefaultSpelling } from '../stores/chordStore';
 import { useEntitlementStore } from '../stores/entitlementStore';
 import { useLocks } from '../stores/gate';
-import {
-  changeSettings,
-  replaceUnreadableSettings,
-  useSettingsStore,
-} from '../stores/settingsStore';
+import { changeSettings, useSettingsStore } from '../stores/settingsStore';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const settings = useSettingsStore(useShallow(({ lastChord, ...shown }) => shown));
+  const settings = useSettingsStore(useShallow(({ lastChord, lastVoicing, ...shown }) => shown));
   const { status, purchaseCode } = useEntitlementStore();
   const locked = useLocks();
   const setter = (field) => (value) => changeSettings({ [field]: value });
@@ -43,13 +39,6 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Page title={t('tabs.Settings')}>
-      {settings.problem && (
-        <Banner
-          message={t('settings.unreadable')}
-          actionLabel={t('settings.replace')}
-          onAction={replaceUnreadableSettings}
-        />
-      )}
       <ReadingColumn>
         <Panel title={t('settings.display')}>
           <ChipGroup
@@ -93,6 +82,7 @@ export default function SettingsScreen({ navigation }) {
             onSelect={setter('reach')}
           />
         </Panel>
+        <BackupPanel />
         <Panel title="Pro">
           <LinkRow
             label={t('settings.status')}

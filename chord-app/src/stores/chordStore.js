@@ -1,56 +1,76 @@
+import isEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { NEEDS_PRO } from '../constants/gating';
-import { DEFAULT_REACH, exploreVoicings, familiesFor, homeVoicing, plainTriad } from '../engine';
+import {
+  DEFAULT_REACH,
+  describeSteps,
+  exploreVoicings,
+  familiesFor,
+  homeVoicing,
+  listVoicings,
+  plainTriad,
+} from '../engine';
 import { rangeOf } from '../utils/keyLayout';
 import { changesFromSymbol, gatedFields, keepsVoicing, tryEdit, tryShift } from './chordEdits';
 import { hasPro, passGate, passGates, useIsPro } from './gate';
 import { changeSettings, inSpelling, useSettingsStore } from './settingsStore';
 
-/**
- * The Explorer's `family`, and what "Use" has `picked`: `{ voicing, family }`, or null for home.
- * The chord itself is the settings' `lastChord`.
- */
-export const useChordStore = create(() => ({ family: 'standard', picked: null }));
+/** The Explorer's `family`. The Builder's chord is the settings' `lastChord` and `lastVoicing`. */
+export const useChordStore = create(() => ({ family: 'standard' }));
 
-const { getState, setState } = useChordStore;
+const { setState } = useChordStore;
+const settings = useSettingsStore.getState;
 
-const pickedFields = ({ family, voicing }) => [
-  ['family', family],
-  ['voicingRank', voicing.rank],
-];
 const isFree = (fields) => !fields.some(([feature, value]) => NEEDS_PRO[feature](value));
+const pickedFields = (family, { rank }) => [
+  ['family', family],
+  ['voicingRank', rank],
+];
+
+// Judged by its notes and not by a stored rank, which a backup file could be made to say.
+const isFreeRow = (chord, { notes, family }) =>
+  listVoicings(chord).some((row) => isFree(pickedFields(family, row)) && isEqual(row.notes, notes));
 
 /** Without Pro, a Pro chord shows as its plain triad and a Pro voicing as home. */
-function visible(stored, picked, pro) {
-  const chord = pro || isFree(gatedFields(stored)) ? stored : plainTriad(stored);
-  const isPicked = Boolean(picked) && chord === stored && (pro || isFree(pickedFields(picked)));
-  return { chord, voicing: isPicked ? picked.voicing : homeVoicing(chord), isPicked };
+function visible({ lastChord, lastVoicing, reach }, pro) {
+  const chord = pro || isFree(gatedFields(lastChord)) ? lastChord : plainTriad(lastChord);
+  const isPicked =
+    Boolean(lastVoicing) && chord === lastChord && (pro || isFreeRow(chord, lastVoicing));
+  if (!isPicked) return { chord, voicing: homeVoicing(chord), family: null, isPicked };
+  const { notes, family } = lastVoicing;
+  const step = { chord, voicingNotes: notes, voicingFamily: family };
+  return { chord, voicing: describeSteps([step], { reach }, [notes])[0].voicing, family, isPicked };
 }
 
-/** The Builder's `chord` and `voicing`, and whether that voicing `isPicked`. */
-export const currentChord = () =>
-  visible(useSettingsStore.getState().lastChord, getState().picked, hasPro());
+/** The Builder's `chord` and `voicing`, whether that `isPicked`, and from which `family`, if any. */
+export const currentChord = () => visible(settings(), hasPro());
 
 export function useCurrentChord() {
-  const stored = useSettingsStore((settings) => settings.lastChord);
-  const picked = useChordStore((state) => state.picked);
+  const stored = useSettingsStore(
+    useShallow(({ lastChord, lastVoicing, reach }) => ({ lastChord, lastVoicing, reach }))
+  );
   const pro = useIsPro();
-  return useMemo(() => visible(stored, picked, pro), [stored, picked, pro]);
+  return useMemo(() => visible(stored, pro), [stored, pro]);
 }
 
-function setChord(lastChord, picked) {
-  setState({ picked });
-  changeSettings({ lastChord });
+/** The remembered chord in another spelling, with all that only Pro shows of it. */
+function respelled(spelling) {
+  const { lastChord, lastVoicing } = settings();
+  return { lastChord: { ...lastChord, spelling }, lastVoicing };
 }
 
 /** Gives whether the chord was changed. */
 export function changeChord(changes) {
-  const { chord, isPicked } = currentChord();
+  const { chord } = currentChord();
   const edited = tryEdit(chord, changes);
-  if (edited) setChord(edited, isPicked && keepsVoicing(chord, edited) ? getState().picked : null);
-  return Boolean(edited);
+  if (!edited) return false;
+  if (!keepsVoicing(chord, edited)) changeSettings({ lastChord: edited, lastVoicing: null });
+  else if (chord !== settings().lastChord) changeSettings(respelled(edited.spelling));
+  else changeSettings({ lastChord: edited, lastVoicing: settings().lastVoicing });
+  return true;
 }
 
 export const typeChord = (typed) => changeChord(changesFromSymbol(inSpelling(typed)));
@@ -59,25 +79,24 @@ export function shiftChord(direction) {
   const current = currentChord();
   const shifted = tryShift(current, direction);
   if (!shifted) return;
-  const { picked } = getState();
-  setChord(shifted.chord, current.isPicked ? { ...picked, voicing: shifted.voicing } : null);
+  const lastVoicing = current.isPicked
+    ? { notes: shifted.voicing.notes, family: current.family }
+    : null;
+  changeSettings({ lastChord: shifted.chord, lastVoicing });
 }
 
 /** Sets the default spelling, and respells the Builder's chord so that the choice shows. */
-export function chooseDefaultSpelling(spelling) {
-  const { lastChord } = useSettingsStore.getState();
-  changeSettings({ defaultSpelling: spelling, lastChord: { ...lastChord, spelling } });
-}
+export const chooseDefaultSpelling = (spelling) =>
+  changeSettings({ defaultSpelling: spelling, ...respelled(spelling) });
 
 export function chooseFamily(family) {
   if (passGate('family', family)) setState({ family });
 }
 
-/** "Use": makes an Explorer row the Builder's voicing. Gives whether it did. */
-export function pickVoicing({ chord, voicing }, family) {
-  const picked = { voicing, family };
-  const allowed = passGates([...gatedFields(chord), ...pickedFields(picked)]);
-  if (allowed) setChord(chord, picked);
+/** "Use": makes a voicing the Builder's. Notes set by hand have no family. Gives whether it did. */
+export function pickVoicing({ chord, voicing }, family = null) {
+  const allowed = passGates([...gatedFields(chord), ...pickedFields(family, voicing)]);
+  if (allowed) changeSettings({ lastChord: chord, lastVoicing: { notes: voicing.notes, family } });
   return allowed;
 }
 
@@ -85,7 +104,7 @@ export function pickVoicing({ chord, voicing }, family) {
 export function useExplorer(chord) {
   const pro = useIsPro();
   const chosen = useChordStore((state) => state.family);
-  const reach = useSettingsStore((settings) => (pro ? settings.reach : DEFAULT_REACH));
+  const reach = useSettingsStore((state) => (pro ? state.reach : DEFAULT_REACH));
   const families = useMemo(() => familiesFor(chord), [chord]);
   const family = pro && families.includes(chosen) ? chosen : 'standard';
   return useMemo(() => {

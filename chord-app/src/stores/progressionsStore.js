@@ -1,16 +1,24 @@
-import { nanoid } from 'nanoid/non-secure';
-import { is } from 'valibot';
-import { create } from 'zustand';
-
 import { barBeats, PRESETS } from '../engine';
 import i18n from '../locales/i18n';
-import { PROGRESSION } from '../services/storage/records';
+import { editedRecord, ledRecord } from '../services/storage/progressionRecord';
 import StorageService from '../services/storage/StorageService';
 import { numberedName } from '../utils/typedText';
-import { passGate } from './gate';
-import { watchSave } from './saveStore';
+import { hasPro, passGate } from './gate';
+import {
+  hold,
+  isListed,
+  pieceOf,
+  release,
+  takenNames,
+  useProgressionsStore,
+} from './progressionState';
+import { copyName, copyOf, keep, loadStored, newId } from './progressionSync';
+import { retrySave } from './saveStore';
 import { changeSettings, useSettingsStore } from './settingsStore';
-import { showToast } from './toastStore';
+import { hideToast, showToast } from './toastStore';
+import { forgetHistory, remember, travel } from './undoStore';
+
+export { newId, pieceOf, useProgressionsStore };
 
 const DEFAULTS = {
   tempo: 100,
@@ -23,79 +31,89 @@ const DEFAULTS = {
   bassTrack: false,
 };
 
-/**
- * `summaries` lists every progression, last edited first, and is null until loaded. `pieces` holds
- * `{ progression, steps }` by id for those that have been opened.
- */
-export const useProgressionsStore = create(() => ({ summaries: null, pieces: {}, problem: null }));
-
-const { getState, setState } = useProgressionsStore;
-
-export const newId = () => nanoid(12);
-export const pieceOf = (id) => getState().pieces[id];
-
+const settings = useSettingsStore.getState;
 const now = () => new Date().toISOString();
-const newestFirst = (summaries) =>
-  summaries.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-const allBut = (id) => getState().summaries.filter((summary) => summary.id !== id);
-const names = () => getState().summaries.map((summary) => summary.name);
+const keepAsEdited = (record) =>
+  keep({ ...record, progression: { ...record.progression, updatedAt: now() } });
 
-function hold(piece) {
-  const { id } = piece.progression;
-  const summaries = newestFirst([StorageService.summaryOf(piece), ...allBut(id)]);
-  setState({ summaries, pieces: { ...getState().pieces, [id]: piece } });
+/**
+ * The one way in which an open progression is edited. It checks `{ progression, steps }`, leads it,
+ * saves it and makes it undoable. Gives false if the edit is refused.
+ */
+export function savePiece(edited) {
+  if (!passGate('editProgressions')) return false;
+  const before = pieceOf(edited.progression.id);
+  const after = before && editedRecord(before, edited, settings().reach);
+  if (after && after !== before) {
+    remember(before);
+    keepAsEdited(after);
+  }
+  return Boolean(after);
 }
 
-/** The one way in which a progression changes. Gives whether the user was allowed to. */
-export function savePiece({ progression, steps }) {
-  if (!passGate('editProgressions')) return false;
-  const piece = { progression: { ...progression, updatedAt: now() }, steps };
-  hold(piece);
-  watchSave(StorageService.savePiece(piece, getState().summaries));
+function goTo(direction, id) {
+  const record = passGate('editProgressions') && travel(direction, pieceOf(id));
+  if (!record) return false;
+  // A toast's own Undo speaks of a state that is now gone.
+  hideToast();
+  keepAsEdited(record);
   return true;
 }
 
-export async function loadProgressions() {
-  const { summaries, problem = null } = await StorageService.loadSummaries();
-  setState({ summaries: newestFirst(summaries), pieces: {}, problem });
+export const undo = (id) => goTo('undo', id);
+export const redo = (id) => goTo('redo', id);
+
+/** Leads a progression again if its owner has, with Pro, chosen another reach since editing it. */
+function fitToReach(record) {
+  const { reach, reachChosenAt } = settings();
+  const isDue = Date.parse(reachChosenAt) >= Date.parse(record.progression.updatedAt);
+  if (!hasPro() || !isDue || record.reach === reach) return;
+  remember(record);
+  keep(ledRecord(record, reach));
 }
 
-/** Brings a progression's steps into memory. Gives the piece, or null after saying why not. */
+useSettingsStore.subscribe(({ reach }, before) => {
+  if (reach !== before.reach)
+    Object.values(useProgressionsStore.getState().pieces).forEach(fitToReach);
+});
+
+/** Brings a progression into memory. Gives its record, or null after saying why not. */
 export async function openPiece(id) {
-  if (pieceOf(id)) return pieceOf(id);
-  const { piece, problem } = await StorageService.loadPiece(id);
-  if (problem) showToast(`progressions.cannotOpen.${problem}`);
-  else if (!pieceOf(id) && getState().summaries.some((each) => each.id === id)) hold(piece);
+  const { record, summary } = pieceOf(id) ? {} : await loadStored(id);
+  if (!pieceOf(id) && isListed(id)) {
+    if (record) hold(record);
+    else release(id, summary);
+    if (summary?.problem) showToast(`progressions.cannotOpen.${summary.problem}`, { long: true });
+    if (record) fitToReach(record);
+  }
   return pieceOf(id) ?? null;
-}
-
-function saveNew(fields, steps) {
-  const id = newId();
-  return savePiece({ progression: { ...fields, id, createdAt: now() }, steps }) ? id : null;
 }
 
 /** Gives the new progression's id, or null. */
 export function createProgression() {
-  const name = numberedName(i18n.t('progressions.defaultName'), names(), 1);
-  return saveNew({ ...DEFAULTS, name, voicing: PRESETS[useSettingsStore.getState().preset] }, []);
+  if (!passGate('editProgressions')) return null;
+  const { preset, reach } = settings();
+  const name = numberedName(i18n.t('progressions.defaultName'), takenNames(), 1);
+  const id = newId();
+  const progression = { id, name, ...DEFAULTS, voicing: PRESETS[preset], createdAt: now() };
+  keepAsEdited(ledRecord({ progression, steps: [] }, reach));
+  return id;
 }
 
-export async function duplicateProgression(id) {
-  const piece = await openPiece(id);
-  if (!piece) return;
-  const stem = piece.progression.name.replace(/ \d{1,2}$/, '');
-  saveNew(
-    { ...piece.progression, name: numberedName(stem, names(), 2) },
-    piece.steps.map((step) => ({ ...step, id: newId() }))
-  );
+/** Gives the copy's id, or null. */
+export async function duplicateProgression(original) {
+  const record = passGate('editProgressions') && (await openPiece(original));
+  if (!record) return null;
+  const id = newId();
+  keepAsEdited(copyOf(record, { id, name: copyName(record.progression.name), createdAt: now() }));
+  return id;
 }
 
-/** Changes fields of an open progression. Gives whether it did. */
+/** Changes fields of an open progression. Gives false if that is refused. */
 export function changeProgression(id, changes) {
   const { progression, steps } = pieceOf(id);
   const changed = { ...progression, ...changes };
-  changed.beatsPerBar = barBeats(changed.style);
-  return is(PROGRESSION, changed) && savePiece({ progression: changed, steps });
+  return savePiece({ progression: { ...changed, beatsPerBar: barBeats(changed.style) }, steps });
 }
 
 /** Gives a progression a preset's voicing, which new progressions then start with too. */
@@ -109,9 +127,10 @@ export async function renameProgression(id, name) {
   if (await openPiece(id)) changeProgression(id, { name });
 }
 
-export function deleteProgression(id) {
+export async function deleteProgression(id) {
   if (!passGate('editProgressions')) return;
-  const { [id]: deleted, ...pieces } = getState().pieces;
-  setState({ summaries: allBut(id), pieces });
-  watchSave(StorageService.deletePiece(id, getState().summaries));
+  release(id);
+  forgetHistory(id);
+  await StorageService.deleteProgression(id);
+  await retrySave();
 }

@@ -1,12 +1,14 @@
+import isEqual from 'fast-deep-equal';
 import { create } from 'zustand';
 
 import StorageService from '../services/storage/StorageService';
 
-/** `failed` holds from a failed write until everything has been written. */
-export const useSaveStore = create(() => ({ failed: false }));
+/** `failed` holds from a failed write until all is written. `unsavedIds` are its progressions. */
+export const useSaveStore = create(() => ({ failed: false, unsavedIds: [] }));
 
-export async function watchSave(saving) {
-  useSaveStore.setState({ failed: !(await saving) });
-}
+StorageService.onSaved((result) => {
+  if (!isEqual(result, useSaveStore.getState())) useSaveStore.setState(result);
+});
 
-export const retrySave = () => watchSave(StorageService.retry());
+/** Tries again whatever could not be written. */
+export const retrySave = () => StorageService.retry();

@@ -1,4 +1,4 @@
-import { readBeats, readName } from './typedText';
+import { nameOfCopy, readBeats, readName } from './typedText';
 
 test.each([
   ['1.5', 1.5],
@@ -18,4 +18,26 @@ test.each([
 test('a name is tidied, and refused if it is empty or over 60 characters', () => {
   expect(readName('  Blue\n in\tGreen ')).toBe('Blue in Green');
   expect(['', ' ', 'x'.repeat(61)].map(readName)).toEqual([null, null, null]);
+});
+
+test.each(['\u200b', '\u200d \u2060', '\ufeff', '\u3164', '\u2800', '\ufe0f', '\u00ad', '\u202e'])(
+  'the name %j shows as nothing, so it is refused',
+  (text) => {
+    expect(readName(text)).toBeNull();
+  }
+);
+
+test('a name loses zero-width spaces, but an emoji keeps its joiners', () => {
+  expect(['Blu\u200bes', '👩‍🎤'].map(readName)).toEqual(['Blues', '👩‍🎤']);
+});
+
+test.each([
+  ['Route 66', [], 'Route 66 2'],
+  ['Route 66', ['Route', 'Route 66 2'], 'Route 66 3'],
+  ['Route 66 2', ['Route 66'], 'Route 66 3'],
+  ['Take 5', ['Take 4', 'Take 6'], 'Take 7'],
+  ['Song 2', [], 'Song 2 2'],
+  ['Progression 1', [], 'Progression 2'],
+])('a copy of %j beside %j is %j', (name, others, copy) => {
+  expect(nameOfCopy(name, [name, ...others], 'Progression')).toBe(copy);
 });

@@ -1,4 +1,6 @@
 // expo-file-system's File, Directory and Paths over a disk in memory.
+import { isUtf8 } from 'node:buffer';
+
 const CACHE = '/app/cache';
 const MAX_NAME_BYTES = 255;
 
@@ -60,7 +62,17 @@ class Entry {
   }
 }
 
+/** The system's file picker. It gives a copy of `content` (text or bytes), or is cancelled. */
+export const fakePicker = { content: null };
+
 export class File extends Entry {
+  static async pickFileAsync() {
+    if (fakePicker.content === null) return { result: null, canceled: true };
+    const result = new File(Paths.cache, 'picked');
+    result.write(fakePicker.content);
+    return { result, canceled: false };
+  }
+
   constructor(...parts) {
     super();
     this.uri = join(parts);
@@ -76,11 +88,23 @@ export class File extends Entry {
     files.set(pathOf(this.uri), new Uint8Array(0));
   }
 
-  write(bytes) {
+  write(content) {
+    const bytes = typeof content === 'string' ? new Uint8Array(Buffer.from(content)) : content;
     if (!ArrayBuffer.isView(bytes)) throw new TypeError('Expected a Uint8Array');
     if (!this.exists) this.create();
     if (fakeDisk.isFull) throw new Error('No space left on device');
     files.set(pathOf(this.uri), bytes.slice());
+  }
+
+  get size() {
+    return fakeDisk.read(this.uri)?.length ?? 0;
+  }
+
+  // As on iOS, bytes that are not UTF-8 are an error. As on Android, a byte order mark stays.
+  async text() {
+    const bytes = Buffer.from(await this.bytes());
+    if (!isUtf8(bytes)) throw new Error('The text encoding of the file cannot be determined');
+    return bytes.toString();
   }
 
   async bytes() {

@@ -29,3 +29,6 @@ export async function shareAsync(uri, options = {}) {
   await new Promise((resolve) => (fakeShareSheet.dismiss = resolve));
   fakeShareSheet.dismiss = null;
 }
+
+/** The text of the file that was last offered. */
+export const sharedText = () => Buffer.from(fakeShareSheet.offers.at(-1).bytes).toString();

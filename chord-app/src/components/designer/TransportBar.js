@@ -10,6 +10,7 @@ import { playProgression, stopSound, usePlaybackStore } from '../../stores/playb
 import AppText from '../AppText';
 import Button from '../Button';
 import BeatDots from './BeatDots';
+import UndoButtons from './UndoButtons';
 
 const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome };
 
@@ -34,6 +35,7 @@ export default function TransportBar({ progression, empty, locked, onChange }) {
         </AppText>
         <BeatDots count={beatsPerBar} />
       </View>
+      <UndoButtons id={id} locked={locked} />
       {Object.entries(TOGGLE_ICONS).map(([field, icon]) => (
         <Button
           key={field}
@@ -55,8 +57,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.sm,
     backgroundColor: COLORS.strip,
   },

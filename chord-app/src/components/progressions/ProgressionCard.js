@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
+import { useSaveStore } from '../../stores/saveStore';
 import { DOT } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -17,24 +18,34 @@ const ACTIONS = [
   ['delete', Trash, 'danger'],
 ];
 
-/** `onAction` gets 'open', 'rename', 'duplicate' or 'delete', and the summary. */
+/** `onAction` gets 'open', 'rename', 'duplicate' or 'delete', and the progression's id and name. */
 function ProgressionCard({ summary, locked, onAction }) {
   const { t } = useTranslation();
-  const { name, stepCount, tempo, updatedAt } = summary;
-  const details = [
-    t('progressions.chords', { count: stepCount }),
-    t('designer.bpm', { tempo }),
-    t('progressions.edited', { date: new Date(updatedAt) }),
-  ];
+  const { id, problem, stepCount, tempo, updatedAt } = summary;
+  const name = summary.name ?? t('progressions.defaultName');
+  const unsaved = useSaveStore(({ unsavedIds }) => unsavedIds.includes(id));
+  const warning = problem ?? (unsaved && 'unsaved');
+  const actions = ACTIONS.filter(([action]) => !problem || action === 'delete');
   return (
     <View testID="progression" style={styles.card}>
-      <Tappable onPress={() => onAction('open', summary)} style={styles.body}>
+      <Tappable onPress={() => onAction('open', { id, name })} style={styles.body}>
         <AppText bold>{name}</AppText>
-        <AppText size="caption" color="muted">
-          {details.join(DOT)}
-        </AppText>
+        {!problem && (
+          <AppText size="caption" color="muted">
+            {[
+              t('progressions.chords', { count: stepCount }),
+              t('designer.bpm', { tempo }),
+              t('progressions.edited', { date: new Date(updatedAt) }),
+            ].join(DOT)}
+          </AppText>
+        )}
+        {warning && (
+          <AppText size="caption" color="amber" bold>
+            {t(`progressions.marks.${warning}`)}
+          </AppText>
+        )}
       </Tappable>
-      {ACTIONS.map(([action, icon, kind]) => (
+      {actions.map(([action, icon, kind]) => (
         <Button
           key={action}
           iconOnly
@@ -42,7 +53,7 @@ function ProgressionCard({ summary, locked, onAction }) {
           kind={kind}
           locked={locked}
           label={`${t(`common.${action}`)}: ${name}`}
-          onPress={() => onAction(action, summary)}
+          onPress={() => onAction(action, { id, name })}
         />
       ))}
     </View>

@@ -43,7 +43,7 @@ export default function ProgressionPicker({ onClose, onOpen }) {
       }
     >
       <FlatList
-        data={summaries}
+        data={summaries?.filter(({ problem }) => !problem)}
         contentContainerStyle={styles.list}
         ListEmptyComponent={<AppText color="muted">{t('progressions.empty')}</AppText>}
         renderItem={({ item }) => (

@@ -1,56 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { safeParse } from 'valibot';
 
-const FORMAT_VERSION = 1;
+import { DAMAGED, decode } from './format';
 
-// What is still to be written, oldest first. Null removes the key.
-const unsaved = new Map();
-let writing = Promise.resolve(true);
+export const SETTINGS_KEY = 'settings';
+export const LIST_KEY = 'progressions';
+const STEPS_PREFIX = 'steps:';
 
-async function writeUnsaved() {
-  let allSaved = true;
-  for (const [key, record] of [...unsaved]) {
-    try {
-      if (record === null) await AsyncStorage.removeItem(key);
-      else await AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, ...record }));
-      if (unsaved.get(key) === record) unsaved.delete(key);
-    } catch {
-      allSaved = false;
-    }
+export const keyOf = (id) => STEPS_PREFIX + id;
+
+/** The id of the progression under a key, or null for any other key. */
+export const idOf = (key) => (key.startsWith(STEPS_PREFIX) ? key.slice(STEPS_PREFIX.length) : null);
+
+/** Gives a key's `text`, which is null if it has none, with what it has `stored` or a `problem`. */
+export async function readKey(key) {
+  try {
+    const text = await AsyncStorage.getItem(key);
+    return text === null ? { text } : { text, ...decode(text) };
+  } catch {
+    return DAMAGED;
   }
-  return allSaved;
 }
 
-export default {
-  keys: () => AsyncStorage.getAllKeys(),
-
-  /** Gives `{ record }`, `{}` if there is none, or `{ problem: 'damaged' | 'newer' }`. */
-  async read(key, schema) {
-    let stored;
-    try {
-      const text = await AsyncStorage.getItem(key);
-      if (text === null) return {};
-      stored = JSON.parse(text);
-    } catch {
-      return { problem: 'damaged' };
-    }
-    if (stored?.version > FORMAT_VERSION) return { problem: 'newer' };
-    const { success, output } = safeParse(schema, stored);
-    return success && stored.version === FORMAT_VERSION
-      ? { record: output }
-      : { problem: 'damaged' };
-  },
-
-  /**
-   * Writes `[key, record]` pairs in order, after every earlier write, and resolves to whether all
-   * is now saved. A write that fails is tried again with the next, unless that one replaces it.
-   */
-  write(entries) {
-    for (const [key, record] of entries) {
-      unsaved.delete(key);
-      unsaved.set(key, record);
-    }
-    writing = writing.then(writeUnsaved);
-    return writing;
-  },
-};
+/**
+ * Writes only if the key still holds the `known` text, so that no window overwrites what it has not
+ * seen. Gives whether the key now holds `text`, and rejects if storage fails.
+ */
+export async function replaceText(key, known, text) {
+  const present = await AsyncStorage.getItem(key);
+  if (present === text) return true;
+  if (present !== known) return false;
+  await AsyncStorage.setItem(key, text);
+  return true;
+}

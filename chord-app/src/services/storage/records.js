@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 
 import { LANGUAGES } from '../../constants/languages';
-import { DURATION_BEATS, SWING_PERCENT, TEMPO_BPM, VOLUME } from '../../constants/limits';
+import {
+  DURATION_BEATS,
+  MAX_STEPS,
+  SWING_PERCENT,
+  TEMPO_BPM,
+  VOLUME,
+} from '../../constants/limits';
 import {
   DEFAULT_VOICING,
   FAMILIES,
@@ -18,35 +24,52 @@ import {
 import { readName } from '../../utils/typedText';
 
 // The rules of each stored record, which edits must keep too. docs/storage.md describes them.
+// A field with a default may be left out, as format 1 leaves out those that came after it.
 
 const between = ({ min, max }) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 const stepped = (range) => v.pipe(between(range), v.multipleOf(range.step));
+const textThat = (holds) => v.pipe(v.string(), v.check(holds));
+const orNull = (schema) => v.nullish(schema, null);
 
-const id = v.pipe(v.string(), v.nonEmpty());
-const date = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text)))
-);
+// It becomes part of a storage key, and a key of plain objects.
+const progressionId = textThat((id) => /^[\w~-]{1,64}$/.test(id) && !(id in {}));
+const date = textThat((text) => !Number.isNaN(Date.parse(text)));
 const chord = v.custom(isChord);
+const family = v.picklist(FAMILIES);
+const isNote = (note) => Number.isInteger(note) && note >= LOWEST_NOTE && note <= HIGHEST_NOTE;
 
-export const SETTINGS = v.object({
+/** Whether these are keys of the keyboard, lowest first, with none twice. */
+export const areNotes = (notes) =>
+  Array.isArray(notes) && notes.every((note, i) => isNote(note) && note > (notes[i - 1] ?? 0));
+
+export const haveOwnIds = (things) => new Set(things.map(({ id }) => id)).size === things.length;
+
+/** Each setting is checked alone, so that a bad one costs no other. */
+export const SETTINGS_FIELDS = {
   language: v.picklist(Object.keys(LANGUAGES)),
   defaultSpelling: v.picklist(SPELLINGS),
+  notation: v.picklist(NOTATIONS),
   pianoVolume: between(VOLUME),
   metronomeVolume: between(VOLUME),
   showKeyLabels: v.boolean(),
   reach: v.picklist(REACHES),
-  preset: v.optional(v.picklist(Object.keys(PRESETS)), 'close'),
-  notation: v.optional(v.picklist(NOTATIONS), 'english'),
+  reachChosenAt: v.nullable(date),
+  preset: v.picklist(Object.keys(PRESETS)),
   lastChord: chord,
-});
+  lastVoicing: v.nullable(
+    v.object({ notes: v.pipe(v.custom(areNotes), v.nonEmpty()), family: v.nullable(family) })
+  ),
+  backedUpAt: v.nullable(date),
+};
+
+const voicingOptions = Object.entries(VOICING_CHOICES).map(([option, choices]) => [
+  option,
+  v.optional(v.picklist(choices), DEFAULT_VOICING[option]),
+]);
 
 export const PROGRESSION = v.object({
-  id,
-  name: v.pipe(
-    v.string(),
-    v.check((name) => readName(name) !== null)
-  ),
+  id: progressionId,
+  name: textThat((name) => readName(name) !== null),
   tempo: stepped(TEMPO_BPM),
   style: v.picklist(STYLES),
   swing: stepped(SWING_PERCENT),
@@ -55,36 +78,25 @@ export const PROGRESSION = v.object({
   countIn: v.boolean(),
   beatsPerBar: v.picklist([3, 4]),
   bassTrack: v.optional(v.boolean(), false),
-  voicing: v.object(
-    Object.fromEntries(
-      Object.entries(VOICING_CHOICES).map(([option, choices]) => [
-        option,
-        v.optional(v.picklist(choices), DEFAULT_VOICING[option]),
-      ])
-    )
-  ),
+  voicing: v.object(Object.fromEntries(voicingOptions)),
   createdAt: date,
   updatedAt: date,
 });
 
 export const STEP = v.object({
-  id,
+  id: v.pipe(v.string(), v.nonEmpty()),
   chord: v.nullable(chord),
-  // The engine judges a pin, and leads the step freely if it is no good.
-  voicingNotes: v.nullable(v.array(v.number())),
-  voicingFamily: v.nullish(v.picklist(FAMILIES)),
-  topNote: v.nullable(stepped({ min: LOWEST_NOTE, max: HIGHEST_NOTE, step: 1 })),
   durationBeats: stepped(DURATION_BEATS),
+  // The engine judges a pin, and leads the step freely if it is no good.
+  voicingNotes: orNull(v.array(v.number())),
+  voicingFamily: orNull(family),
+  topNote: orNull(v.pipe(v.number(), v.check(isNote))),
 });
 
-export const INDEX = v.object({
-  progressions: v.array(v.object({ ...PROGRESSION.entries, stepCount: v.number() })),
-});
-
-export const PIECE = v.object({
+/** A stored progression with its steps only counted, which is all that the list needs. */
+export const OUTLINE = v.object({
   progression: PROGRESSION,
-  steps: v.pipe(
-    v.array(STEP),
-    v.check((steps) => new Set(steps.map((step) => step.id)).size === steps.length)
-  ),
+  steps: v.custom((steps) => Array.isArray(steps) && steps.length <= MAX_STEPS),
 });
+
+export const LIST = v.object({ progressions: v.array(PROGRESSION) });
