@@ -1,4 +1,21 @@
-import { DEGREES, degrees, FIFTHS, SEVENTHS } from './degrees.js';
+import { degrees } from './degrees.js';
+
+/**
+ * @typedef {object} ChordSpec
+ * @property {number} root A pitch class; C is 0.
+ * @property {'flat'|'sharp'} spelling Spells a root on a black key.
+ * @property {string} quality One of QUALITIES.
+ * @property {number} inversion
+ * @property {number[]} extensions
+ * @property {string[]} alterations
+ * @property {number} octaveShift
+ * @property {string} spread
+ * @property {number} [bass] The pitch class of a slash bass that no inversion gives.
+ * @property {2|4} [sus] Takes the place of the third of a 6 or a maj7.
+ * @property {Array<3|5>} [omit] The third of a 6, maj7 or dim7, or a perfect fifth.
+ * @property {string[]} [written] The WRITTEN_FORMS that its writer chose.
+ * @property {string} [letter] The letter of a root written C♭, F♭, E♯ or B♯.
+ */
 
 export const QUALITY_TONES = new Map(
   [
@@ -24,8 +41,12 @@ export const QUALITY_TONES = new Map(
 );
 
 export const QUALITIES = [...QUALITY_TONES.keys()];
+export const TRIADS = ['maj', 'min', 'dim', 'aug', 'sus2', 'sus4'];
 export const EXTENSIONS = [9, 11, 13];
 export const ALTERATIONS = ['b5', '#5', 'b9', '#9', '#11', 'b13'];
+export const SUSPENSIONS = [2, 4];
+export const OMISSIONS = [3, 5];
+export const WRITTEN_FORMS = ['add2', 'add4', 'alt'];
 export const SPELLINGS = ['flat', 'sharp'];
 export const SPREADS = ['close', 'open', 'drop2', 'drop3'];
 export const MAX_INVERSION = 3;
@@ -42,7 +63,7 @@ export const DEFAULT_CHORD = Object.freeze({
   spread: 'close',
 });
 
-const CONFLICTS = [
+export const CONFLICTS = [
   ['b5', '#5'],
   [9, 'b9'],
   [9, '#9'],
@@ -62,16 +83,6 @@ export function blockedTones({ extensions, alterations }) {
 export const hasConflict = (chord) =>
   blockedTones(chord).some((tone) => chord.alterations.includes(tone));
 
-/** Every degree of a chord, ascending, octave doublings included: sus2 with 9 is R 2 5 9. */
-export function stackOf({ quality, extensions, alterations }) {
-  const named = [...extensions, ...alterations].map((id) => DEGREES[id]);
-  const altersFifth = named.some((tone) => FIFTHS.includes(tone));
-  const base = QUALITY_TONES.get(quality).filter((tone) => !(altersFifth && FIFTHS.includes(tone)));
-  const impliesSeventh = extensions.includes(13) && !base.some((tone) => SEVENTHS.includes(tone));
-  const stack = new Set([...base, ...named, ...(impliesSeventh ? [DEGREES.b7] : [])]);
-  return [...stack].sort((a, b) => a.semitones - b.semitones);
-}
-
-/** One tone for each pitch class of a stack, named by its lower degree. */
-export const distinctTones = (stack) =>
-  stack.filter((tone) => stack.find((other) => other.interval === tone.interval) === tone);
+/** The triad with this third and fifth, if there is one: ♭3 and ♭5 give 'dim'. */
+export const triadWith = (third, fifth) =>
+  TRIADS.find((triad) => [third, fifth].every((tone) => QUALITY_TONES.get(triad).includes(tone)));

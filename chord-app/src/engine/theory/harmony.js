@@ -1,74 +1,41 @@
 import { createMemo } from '../memo.js';
-import {
-  ALTERATIONS,
-  distinctTones,
-  EXTENSIONS,
-  hasConflict,
-  MAX_INVERSION,
-  MAX_OCTAVE_SHIFT,
-  QUALITIES,
-  SPELLINGS,
-  SPREADS,
-  stackOf,
-} from './chordSpec.js';
-import { DEGREES, degrees, FIFTHS, pitchClass, SEVENTHS, THIRDS } from './degrees.js';
+import { ChordError, checkedKey, hasSlashBass } from './checkChord.js';
+import { hasConflict, MAX_INVERSION } from './chordSpec.js';
+import { DEGREES, degrees, FIFTHS, pitchClass, SEVENTHS, THIRDS, TRUE_THIRDS } from './degrees.js';
+import { distinctTones, formsOf, stackOf } from './stack.js';
+
+export { hasSlashBass };
+
+/**
+ * What a ChordSpec is made of. It is in degrees, so it is the same for every root.
+ * @typedef {object} Harmony
+ * @property {string} key Equal for equal harmonies.
+ * @property {Degree[]} stack Every degree, ascending, octave doublings included.
+ * @property {Degree[]} tones One degree for each pitch class.
+ * @property {Degree[]} sounding The tones, and a bass from outside them.
+ * @property {Degree} bass
+ * @property {?number} inversion Null for a bass that no inversion gives.
+ * @property {Degree} [third] The third, or else the 2 or 4 that suspends it.
+ * @property {Degree} [fifth]
+ * @property {Degree} [sixth]
+ * @property {Degree} [seventh]
+ * @property {boolean} isAlt Whether it is written as `alt`.
+ * @property {function(string|number): boolean} has Whether the stack has the degree of this id.
+ */
 
 const remember = createMemo(1024);
+let count = 0;
 
 // What to call a note outside the chord, by its interval above the root.
 const OUTSIDE_DEGREES = degrees('R b9 9 b3 3 11 #11 5 b13 6 b7 7');
 
-class ChordError extends RangeError {
-  constructor(field, value) {
-    super(`Invalid chord: ${field} cannot be ${JSON.stringify(value)}`);
-  }
-}
-
-function checkInteger(chord, field, min, max) {
-  const value = chord[field];
-  if (!Number.isInteger(value) || value < min || value > max) throw new ChordError(field, value);
-}
-
-function indexIn(choices, field, value) {
-  const index = choices.indexOf(value);
-  if (index < 0) throw new ChordError(field, value);
-  return index;
-}
-
-function bitsOf(choices, field, values) {
-  if (!Array.isArray(values)) throw new ChordError(field, values);
-  let bits = 0;
-  for (let i = 0; i < values.length; i++) bits |= 1 << indexIn(choices, field, values[i]);
-  return bits;
-}
-
-export const hasSlashBass = (chord) => chord.bass !== undefined && chord.bass !== null;
-
-/** Checks each field, and packs those that decide the harmony into one number. */
-function harmonyKey(chord) {
-  if (typeof chord !== 'object' || chord === null) throw new ChordError('the chord', chord);
-  checkInteger(chord, 'root', 0, 11);
-  checkInteger(chord, 'inversion', 0, MAX_INVERSION);
-  checkInteger(chord, 'octaveShift', -MAX_OCTAVE_SHIFT, MAX_OCTAVE_SHIFT);
-  indexIn(SPELLINGS, 'spelling', chord.spelling);
-  indexIn(SPREADS, 'spread', chord.spread);
-  const slash = hasSlashBass(chord);
-  if (slash) checkInteger(chord, 'bass', 0, 11);
-  return (
-    (indexIn(QUALITIES, 'quality', chord.quality) << 15) |
-    (bitsOf(EXTENSIONS, 'extensions', chord.extensions) << 12) |
-    (bitsOf(ALTERATIONS, 'alterations', chord.alterations) << 6) |
-    (chord.inversion << 4) |
-    (slash ? pitchClass(chord.bass - chord.root) : 12)
-  );
-}
-
-function analyse(chord, key) {
+function analyse(chord) {
   if (hasConflict(chord)) {
     throw new ChordError('extensions and alterations', [...chord.extensions, ...chord.alterations]);
   }
   const stack = stackOf(chord);
   const tones = distinctTones(stack);
+  if (tones.length < 2) throw new ChordError('omit', chord.omit);
   if (chord.inversion >= tones.length) throw new ChordError('inversion', chord.inversion);
 
   const among = (group) => tones.find((tone) => group.includes(tone));
@@ -76,30 +43,25 @@ function analyse(chord, key) {
   const slash = hasSlashBass(chord) ? pitchClass(chord.bass - chord.root) : null;
   const bass = slash === null ? tones[chord.inversion] : (at(slash) ?? OUTSIDE_DEGREES[slash]);
   const position = tones.indexOf(bass);
+  const isAlt = formsOf(chord).includes('alt');
   return {
-    key,
+    key: ++count,
     stack,
     tones,
     bass,
     inversion: position >= 0 && position <= MAX_INVERSION ? position : null,
     sounding: position < 0 ? [bass, ...tones] : tones,
-    third: among(THIRDS),
+    third: among(TRUE_THIRDS) ?? among(THIRDS),
     fifth: among(FIFTHS),
     sixth: among([DEGREES[6]]),
     seventh: among(SEVENTHS),
+    isAlt,
     has: (id) => stack.includes(DEGREES[id]),
   };
 }
 
-/**
- * What a ChordSpec is made of, in degrees, so the same for every root. Throws if it is invalid.
- * `tones` has one degree for each pitch class and `sounding` adds a bass from outside them.
- * `inversion` is null for a bass that no inversion gives.
- */
-export function harmonyOf(chord) {
-  const key = harmonyKey(chord);
-  return remember(key, () => analyse(chord, key));
-}
+/** The Harmony of a ChordSpec. Throws an error that names the field if it is invalid. */
+export const harmonyOf = (chord) => remember(checkedKey(chord), () => analyse(chord));
 
 export function isChord(value) {
   try {

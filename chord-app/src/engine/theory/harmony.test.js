@@ -34,6 +34,11 @@ test.each([
   ['octaveShift', { octaveShift: 0.5 }],
   ['spread', { spread: 'wide' }],
   ['bass', { bass: 'E' }],
+  ['sus', { sus: 3 }],
+  ['omit', { omit: [1] }],
+  ['omit', { quality: '5', omit: [5] }],
+  ['written', { written: 'alt' }],
+  ['letter', { letter: 'H' }],
 ])('every function names a bad %s: %j', (field, changes) => {
   const spec = chord('C', changes);
   expect(isChord(spec)).toBe(false);

@@ -1,8 +1,5 @@
-import { pitchClass } from './degrees.js';
+import { LETTER_PITCHES, LETTERS, pitchClass } from './degrees.js';
 import { degreeOf, harmonyOf } from './harmony.js';
-
-export const LETTERS = 'CDEFGAB';
-export const LETTER_PITCHES = [0, 2, 4, 5, 7, 9, 11];
 
 export const isBlackKey = (note) => !LETTER_PITCHES.includes(pitchClass(note));
 
@@ -12,10 +9,19 @@ function spellKey(note, spelling) {
   return { letter: LETTER_PITCHES.indexOf(pitchClass(note - sharps)), sharps };
 }
 
-function spellInChord(chord, note) {
-  const letter = (spellKey(chord.root, chord.spelling).letter + degreeOf(chord, note).letters) % 7;
-  return { letter, sharps: pitchClass(note - LETTER_PITCHES[letter] + 6) - 6 };
+const spellOn = (letter, note) => ({
+  letter,
+  sharps: pitchClass(note - LETTER_PITCHES[letter] + 6) - 6,
+});
+
+/** A chord's `letter` counts only while its root is a semitone from it. */
+function spellRoot({ root, spelling, letter }) {
+  const written = letter && spellOn(LETTERS.indexOf(letter), root);
+  return written && Math.abs(written.sharps) === 1 ? written : spellKey(root, spelling);
 }
+
+const spellInChord = (chord, note) =>
+  spellOn((spellRoot(chord).letter + degreeOf(chord, note).letters) % 7, note);
 
 const write = ({ letter, sharps }) =>
   LETTERS[letter] + (sharps > 0 ? '♯' : '♭').repeat(Math.abs(sharps));
@@ -28,8 +34,7 @@ const writeWithOctave = (spelled, note) =>
 const plainKey = ({ sharps }, note) =>
   Math.abs(sharps) > 1 ? spellKey(note, sharps > 0 ? 'sharp' : 'flat') : null;
 
-function checkNotes(chord, notes) {
-  harmonyOf(chord);
+export function checkNotes(notes) {
   if (!Array.isArray(notes) || !notes.every((note) => Number.isInteger(note) && note >= 0)) {
     throw new RangeError(`Invalid notes: ${JSON.stringify(notes)} is not a list of MIDI numbers`);
   }
@@ -37,6 +42,8 @@ function checkNotes(chord, notes) {
 
 /** pitchName(10, 'flat') is 'B♭'. */
 export const pitchName = (note, spelling) => write(spellKey(note, spelling));
+
+export const rootName = (chord) => write(spellRoot(chord));
 
 /** keyName(61, 'sharp') is 'C♯4'. */
 export const keyName = (note, spelling) => writeWithOctave(spellKey(note, spelling), note);
@@ -49,7 +56,8 @@ export function shortName(chord, note) {
 
 /** Names notes by their degrees: Cdim7 gives C, E♭, G♭, B♭♭(A), or C4, E♭4… with `octaves`. */
 export function noteNames(chord, notes, { octaves = false } = {}) {
-  checkNotes(chord, notes);
+  harmonyOf(chord);
+  checkNotes(notes);
   const name = octaves ? writeWithOctave : write;
   return notes.map((note) => {
     const spelled = spellInChord(chord, note);
@@ -60,6 +68,7 @@ export function noteNames(chord, notes, { octaves = false } = {}) {
 
 /** C9 as 60 64 70 74 gives R, 3, ♭7, 9. */
 export function noteDegrees(chord, notes) {
-  checkNotes(chord, notes);
+  harmonyOf(chord);
+  checkNotes(notes);
   return notes.map((note) => degreeOf(chord, note).label);
 }

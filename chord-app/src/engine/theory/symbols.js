@@ -1,25 +1,31 @@
-import { DEGREES, isTension } from './degrees.js';
+import { triadWith } from './chordSpec.js';
+import { DEGREES, degrees, isTension } from './degrees.js';
 import { bassOf, harmonyOf } from './harmony.js';
-import { pitchName, shortName } from './spelling.js';
+import { rootName, shortName } from './spelling.js';
+import { addedTones } from './stack.js';
 
-const TRIAD_NAMES = { 'b3 b5': 'dim', '3 #5': 'aug' };
-const THIRD_NAMES = { 2: 'sus2', b3: 'm', 3: '', 4: 'sus4' };
+const ALTERED_NINTHS = degrees('b9 #9');
 
-const alteredFifth = ({ fifth }) => (fifth === DEGREES[5] ? [] : [fifth.label]);
-
+const labels = (tones, prefix = '') => tones.map((tone) => prefix + tone.label);
 const join = (stem, rest) => (rest.length ? `${stem}(${rest.join(',')})` : stem);
+
+const alteredFifth = ({ fifth }) => (fifth && fifth !== DEGREES[5] ? [fifth.label] : []);
+const missingFifth = ({ fifth }) => (fifth ? [] : ['no5']);
+const suspension = ({ third }) =>
+  third === DEGREES[2] || third === DEGREES[4] ? `sus${third.id}` : '';
 
 function withoutSeventh(harmony) {
   const { stack, third, fifth, sixth, has } = harmony;
   const sixNine = sixth && has(9);
-  const adds = stack
-    .filter((tone) => isTension(tone) && !(sixNine && tone === DEGREES[9]))
-    .map((tone) => `add${tone.label}`);
-  const triad = !sixth && TRIAD_NAMES[`${third?.id} ${fifth.id}`];
-  if (triad) return join(triad, adds);
+  const tensions = stack.filter((tone) => isTension(tone) && !(sixNine && tone === DEGREES[9]));
+  const adds = labels([...addedTones(harmony), ...tensions], 'add');
+  const alteredTriad = !sixth && fifth !== DEGREES[5] && triadWith(third, fifth);
+  if (alteredTriad) return join(alteredTriad, adds);
 
-  const stem = (third ? THIRD_NAMES[third.id] : '5') + (sixth ? '6' : '') + (sixNine ? '/9' : '');
-  const rest = [...alteredFifth(harmony), ...adds];
+  const number = sixNine ? '6/9' : sixth ? '6' : third ? '' : '5';
+  const stem = (has('b3') ? 'm' : '') + number + suspension(harmony);
+  const missingThird = sixth && !third ? ['no3'] : [];
+  const rest = [...alteredFifth(harmony), ...adds, ...missingThird, ...missingFifth(harmony)];
   return stem === '' && adds.length === 1 && rest.length === 1 ? adds[0] : join(stem, rest);
 }
 
@@ -32,29 +38,38 @@ function sizeOf({ has }) {
   return has(9) ? '9' : '7';
 }
 
-function withSeventh(harmony) {
-  const { stack, third, sixth, has } = harmony;
-  const size = sizeOf(harmony);
-  const covered = size === '7' ? [] : ['9', size];
-  const uncovered = [
-    ...stack.filter((tone) => isTension(tone) && !covered.includes(tone.id)).map((t) => t.label),
-    ...(sixth ? ['add6'] : []),
+/** What follows a seventh chord's name in brackets, given the tensions that the name `covers`. */
+function remainder(harmony, covers) {
+  const { stack, third, sixth } = harmony;
+  return [
+    ...labels(stack.filter((tone) => isTension(tone) && !covers.includes(tone))),
+    ...labels([...addedTones(harmony), ...(sixth ? [sixth] : [])], 'add'),
     ...(third ? [] : ['no3']),
+    ...missingFifth(harmony),
   ];
+}
+
+function withSeventh(harmony) {
+  const { has } = harmony;
+  const size = sizeOf(harmony);
+  const uncovered = remainder(harmony, size === '7' ? [] : [DEGREES[9], DEGREES[size]]);
   const rest = [...alteredFifth(harmony), ...uncovered];
 
   if (has('bb7')) return join('dim7', has('b5') ? uncovered : rest);
-  if (has(7)) return has('b3') ? join('m', [`maj${size}`, ...rest]) : join(`maj${size}`, rest);
-  if (has('b3')) return has('b5') ? join(`m${size}♭5`, uncovered) : join(`m${size}`, rest);
-  return join(size + (third ? THIRD_NAMES[third.id] : ''), rest);
+  if (!has('b3')) return join((has(7) ? 'maj' : '') + size + suspension(harmony), rest);
+  if (has(7)) return join('m', [`maj${size}`, ...rest]);
+  return has('b5') ? join(`m${size}♭5`, uncovered) : join(`m${size}`, rest);
 }
 
-/** The symbol of a chord's resolved tones: 'C7(♯9)', 'A♭m/C♭'. */
+function typeName(harmony) {
+  if (harmony.isAlt) return join('7alt', remainder(harmony, ALTERED_NINTHS));
+  return harmony.seventh ? withSeventh(harmony) : withoutSeventh(harmony);
+}
+
+/** The symbol of a chord's resolved tones: 'C7(♯9)', 'A♭m/C♭'. A rest, which is null, is 'N.C.' */
 export function chordSymbol(chord) {
+  if (chord === null) return 'N.C.';
   const harmony = harmonyOf(chord);
-  return (
-    pitchName(chord.root, chord.spelling) +
-    (harmony.seventh ? withSeventh(harmony) : withoutSeventh(harmony)) +
-    (harmony.inversion === 0 ? '' : `/${shortName(chord, bassOf(chord))}`)
-  );
+  const slash = harmony.inversion === 0 ? '' : `/${shortName(chord, bassOf(chord))}`;
+  return rootName(chord) + typeName(harmony) + slash;
 }

@@ -53,6 +53,15 @@ test.each([
   ['A/G#', 'G♯ A C♯ E', [56, 57, 61, 64]],
   ['C9sus4', 'C F G B♭ D', [60, 65, 67, 70, 74]],
   ['C7#11b13', 'C E G B♭ F♯ A♭', [60, 64, 67, 70, 78, 80]],
+  ['Cadd2', 'C D E G', [60, 62, 64, 67]],
+  ['Cadd2/E', 'E G C D', [64, 67, 72, 74]],
+  ['Cm(add4)', 'C E♭ F G', [60, 63, 65, 67]],
+  ['Cbmaj7', 'C♭ E♭ G♭ B♭', [59, 63, 66, 70]],
+  ['E#dim7', 'E♯ G♯ B D', [65, 68, 71, 74]],
+  ['G7alt', 'G B D♯ F A♭ A♯', [55, 59, 63, 65, 68, 70]],
+  ['C7(no5)', 'C E B♭', [60, 64, 70]],
+  ['C6sus4', 'C F G A', [60, 65, 67, 69]],
+  ['Cmaj7sus2', 'C D G B', [60, 62, 67, 71]],
   ['G#aug', 'G♯ B♯ D♯♯(E)', [56, 60, 64]],
 ])('%s is %s', (symbol, names, notes) => {
   expect(homeVoicing(chord(symbol)).notes).toEqual(notes);

@@ -1,2 +1,0 @@
-/** The ways that countries write chords. The first is the default. */
-export const NOTATIONS = ['english', 'german', 'solfege', 'brazilian'];
