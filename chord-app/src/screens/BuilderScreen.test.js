@@ -14,9 +14,9 @@ test('opens on C major, and builds and plays E minor', async () => {
   expect(fakeAudio.audiblePlayers()).toHaveLength(1);
 });
 
-test('a key sounds on press-in, with a light haptic', async () => {
+test('a key sounds with a light haptic', async () => {
   await launchApp();
-  fireEvent(control('A4'), 'pressIn');
+  fireEvent(control('A4'), 'accessibilityTap');
   await settle(100);
   expect(fakeAudio.audiblePlayers()).toHaveLength(1);
   expect(impactAsync).toHaveBeenCalledWith('light');
@@ -36,7 +36,7 @@ test('with Pro, alters, inverts and shifts a chord up to the end of the keyboard
 test('a symbol that cannot be read is named, and stays', async () => {
   await launchApp();
   await type('Type a chord', 'Cxyz');
-  expect(screen.getByText('Cannot read “Cxyz” as a chord.')).toBeOnTheScreen();
+  expect(screen.getByText('Cannot read “xyz” in “Cxyz”.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Cxyz')).toBeOnTheScreen();
 });
 

@@ -8,6 +8,7 @@ import Button from '../components/Button';
 import ChartField from '../components/designer/ChartField';
 import DesignerPage from '../components/designer/DesignerPage';
 import GrooveControls from '../components/designer/GrooveControls';
+import KeyControl from '../components/designer/KeyControl';
 import PlayheadKeyboard from '../components/designer/PlayheadKeyboard';
 import { TIMELINE_HEIGHT } from '../components/designer/StepCard';
 import StepSheet from '../components/designer/StepSheet';
@@ -33,9 +34,14 @@ export default function DesignerScreen({ navigation, route }) {
   const empty = usePiece(id, ({ steps }) => steps.length === 0);
   const stepExists = usePiece(id, ({ steps }) => steps.some((step) => step.id === stepId));
   useEffect(() => navigation.addListener('beforeRemove', () => stopSound()), [navigation]);
+  // Another browser window may delete the progression.
+  const gone = !progression;
+  useEffect(() => {
+    if (gone) navigation.popToTop();
+  }, [gone, navigation]);
   // A step that is deleted closes its sheet for good, so Undo does not bring the sheet back.
   if (editing && !stepExists) setEditing(false);
-  if (!progression) return null;
+  if (gone) return null;
 
   const change = (changes) => changeProgression(id, changes);
   const openStep = (opened) => {
@@ -68,6 +74,7 @@ export default function DesignerScreen({ navigation, route }) {
         <View style={editing ? styles.covered : styles.fill}>
           <ReadingColumn>
             <ChartField progressionId={id} locked={locked} />
+            <KeyControl id={id} locked={locked} />
             <VoicingControl voicing={progression.voicing} locked={locked} onChange={change} />
             <GrooveControls progression={progression} locked={locked} onChange={change} />
           </ReadingColumn>

@@ -26,6 +26,30 @@ test('adds chords from the Builder and from typed text', async () => {
   expect(steps.map((step) => step.durationBeats)).toEqual([4, 4, 4, 4, 2, 2, 2, 2]);
 });
 
+test('a pasted sheet shows what it will add, and Cancel keeps the text', async () => {
+  await type('Type chords', '[Verse]\nH7 C9b9 e\nHello there');
+  await press('Add');
+  expect(screen.getByTestId('preview')).toHaveTextContent(
+    /^Not readLine 2: “C9b9” cannot have both 9 and ♭9.Read in German.*B7\s\| Em.*Hello there$/
+  );
+  await press('Cancel');
+  expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'Cmaj7']);
+  expect(screen.getByLabelText('Type chords')).toHaveDisplayValue(/Hello there/);
+});
+
+test('a rest has a card, and a sheet with only its length and place', async () => {
+  await type('Type chords', 'N.C.');
+  await press('Add', 'Rest, 4 beats', 'Increase: Length in beats', 'Move earlier');
+  expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'N.C.', 'Cmaj7']);
+  expect(screen.getByLabelText('Rest, 4.5 beats')).toBeOnTheScreen();
+  expect(screen.queryByText('Quality')).toBeNull();
+});
+
+test('the key control transposes every chord', async () => {
+  await press('Increase: Key', 'Increase: Key', 'Increase: Key', 'Increase: Key');
+  expect([textOf('key'), textOf('card-symbol')]).toEqual([['E'], ['F♯m7', 'B7', 'Emaj7']]);
+});
+
 test('a swipe up deletes a card, and Undo returns it to its place', async () => {
   act(() =>
     fireGestureHandler(getByGestureTestId('swipe-cadence1'), [

@@ -1,5 +1,5 @@
 import { NEEDS_PRO } from '../constants/gating';
-import { editChord, isChord, shiftOctave } from '../engine';
+import { editChord, hasConflict, shiftOctave } from '../engine';
 import { passGate, passGates } from './gate';
 import { showToast } from './toastStore';
 
@@ -9,8 +9,9 @@ import { showToast } from './toastStore';
 /** The gated fields of a ChordSpec, as `[feature, value]` pairs. */
 export const gatedFields = (chord) => Object.entries(chord).filter(([field]) => field in NEEDS_PRO);
 
-const soundOf = ({ root, quality, inversion, extensions, alterations, spread, bass }) =>
-  JSON.stringify([root, quality, inversion, extensions, alterations, spread, bass]);
+const SOUNDING_FIELDS =
+  'root quality inversion extensions alterations spread bass sus omit written';
+const soundOf = (chord) => JSON.stringify(chord, SOUNDING_FIELDS.split(' '));
 
 /** Whether an edit has left the tones and their layout alone, so that a chosen voicing still fits. */
 export const keepsVoicing = (chord, edited) => soundOf(chord) === soundOf(edited);
@@ -18,9 +19,9 @@ export const keepsVoicing = (chord, edited) => soundOf(chord) === soundOf(edited
 /** Changes any fields but the octave, which has tryShift. */
 export function tryEdit(chord, changes) {
   // A tap can land on a conflicting tone in the frame before its chip is disabled.
-  if (!isChord({ ...chord, ...changes, inversion: 0 })) return null;
+  if (hasConflict({ ...chord, ...changes })) return null;
   const edited = editChord(chord, changes);
-  if (keepsVoicing(chord, edited)) return { ...chord, spelling: edited.spelling };
+  if (keepsVoicing(chord, edited)) return { ...edited, octaveShift: chord.octaveShift };
   if (!passGates([...gatedFields(changes), ...gatedFields(edited)])) return null;
   if (edited.octaveShift !== chord.octaveShift) showToast('chord.octaveMoved');
   return edited;
@@ -35,7 +36,6 @@ export function tryShift(sounding, direction) {
 }
 
 /** The changes that turn a chord into a typed one. Its octave and spread stay. */
-export function changesFromSymbol({ root, spelling, quality, extensions, alterations, ...typed }) {
-  const bass = 'bass' in typed ? { bass: typed.bass } : { inversion: typed.inversion };
-  return { root, spelling, quality, extensions, alterations, ...bass };
+export function changesFromSymbol({ octaveShift, spread, inversion, ...typed }) {
+  return { written: [], ...typed, ...(!('bass' in typed) && { inversion }) };
 }

@@ -1,13 +1,13 @@
 import { is } from 'valibot';
 
 import { MAX_STEPS, UNDO_MS } from '../constants/limits';
-import { chordSymbol, parseChart } from '../engine';
+import { chordSymbol, parseChart, transposeSteps } from '../engine';
 import { STEP } from '../services/storage/records';
 import { keepsVoicing, tryEdit, tryShift } from './chordEdits';
-import { currentChord } from './chordStore';
+import { currentChord, useChordStore } from './chordStore';
 import { passGate } from './gate';
 import { newId, pieceOf, savePiece } from './progressionsStore';
-import { inSpelling } from './settingsStore';
+import { inSpelling, useSettingsStore } from './settingsStore';
 import { showToast } from './toastStore';
 import { voicedSteps } from './voicedSteps';
 
@@ -15,7 +15,11 @@ import { voicedSteps } from './voicedSteps';
 
 const indexOf = (id, stepId) => pieceOf(id).steps.findIndex((step) => step.id === stepId);
 const fits = (id, count) => pieceOf(id).steps.length + count <= MAX_STEPS;
-const newStep = (fields) => ({ id: newId(), voicingNotes: null, topNote: null, ...fields });
+const stepOf = (id, stepId) => pieceOf(id).steps[indexOf(id, stepId)];
+
+const NO_PIN = { voicingNotes: null, voicingFamily: null };
+const pinOf = (voicing, family) => ({ voicingNotes: voicing.notes, voicingFamily: family ?? null });
+const newStep = (fields) => ({ id: newId(), ...NO_PIN, topNote: null, ...fields });
 
 function spliceSteps(id, index, deleteCount, inserted = []) {
   const steps = pieceOf(id).steps.slice();
@@ -34,21 +38,35 @@ function insertStep(id, index, step) {
 export function addCurrentChord(id) {
   const { chord, voicing, isPicked } = currentChord();
   const { progression, steps } = pieceOf(id);
-  const voicingNotes = isPicked || chord.octaveShift !== 0 ? voicing.notes : null;
-  const step = newStep({ chord, voicingNotes, durationBeats: progression.beatsPerBar });
+  const family = isPicked ? useChordStore.getState().picked.family : null;
+  const pin = (isPicked || chord.octaveShift !== 0) && pinOf(voicing, family);
+  const step = newStep({ chord, ...pin, durationBeats: progression.beatsPerBar });
   return insertStep(id, steps.length, step);
 }
 
-/** Adds all of a typed chart or none of it. Gives `{ added }`, or the `{ problem }` to show. */
-export function addChart(id, text) {
+/**
+ * Adds all of a typed chart or none of it. Gives `{ added }`, or the `{ problem }` to show. A chart
+ * of which anything was skipped or guessed comes back as `{ preview }` until it is `confirmed`.
+ */
+export function addChart(id, text, { confirmed = false } = {}) {
   if (!passGate('editProgressions')) return { added: false };
   const { progression, steps } = pieceOf(id);
-  const { steps: typed, problem } = parseChart(text, progression.beatsPerBar);
+  const { beatsPerBar } = progression;
+  const { notation } = useSettingsStore.getState();
+  const { problem, ...chart } = parseChart(text, beatsPerBar, { notation });
   if (problem) return { problem };
-  if (!fits(id, typed.length)) return { problem: { reason: 'tooMany', text: '' } };
-  const added = typed.map((step) => newStep({ ...step, chord: inSpelling(step.chord) }));
+  if (!fits(id, chart.steps.length)) return { problem: { reason: 'tooMany', text: '' } };
+  const isClean = !chart.inferred && chart.skipped.length === 0 && chart.guessed.length === 0;
+  if (!isClean && !confirmed) return { preview: { ...chart, beatsPerBar } };
+  const added = chart.steps.map((step) =>
+    newStep({ ...step, chord: step.chord && inSpelling(step.chord) })
+  );
   return { added: spliceSteps(id, steps.length, 0, added) };
 }
+
+/** Moves the whole progression by some semitones. */
+export const transposePiece = (id, semitones) =>
+  savePiece({ ...pieceOf(id), steps: transposeSteps(pieceOf(id).steps, semitones) });
 
 export function changeStep(id, stepId, changes) {
   const index = indexOf(id, stepId);
@@ -57,29 +75,29 @@ export function changeStep(id, stepId, changes) {
 }
 
 export function changeStepChord(id, stepId, changes) {
-  const { chord, voicingNotes } = pieceOf(id).steps[indexOf(id, stepId)];
-  const edited = passGate('editProgressions') && tryEdit(chord, changes);
+  const { chord } = stepOf(id, stepId);
+  const edited = passGate('editProgressions') && chord && tryEdit(chord, changes);
   if (!edited) return false;
-  const pin = keepsVoicing(chord, edited) ? voicingNotes : null;
-  return changeStep(id, stepId, { chord: edited, voicingNotes: pin });
+  return changeStep(id, stepId, { chord: edited, ...(!keepsVoicing(chord, edited) && NO_PIN) });
 }
 
-/** Pins `{ chord, voicing }`. The chord comes too, because the voicing may invert it. */
-export const pinStep = (id, stepId, { chord, voicing }) =>
-  changeStep(id, stepId, { chord, voicingNotes: voicing.notes, topNote: null });
+/** Pins `{ chord, voicing, family }`. The chord comes too, because the voicing may invert it. */
+export const pinStep = (id, stepId, { chord, voicing, family }) =>
+  changeStep(id, stepId, { chord, ...pinOf(voicing, family), topNote: null });
 
 export const setTopNote = (id, stepId, topNote) =>
-  changeStep(id, stepId, { topNote, ...(topNote !== null && { voicingNotes: null }) });
+  changeStep(id, stepId, { topNote, ...(topNote !== null && NO_PIN) });
 
 /** "Auto": hands the step back to voice-leading, with the octave that its pin had moved. */
 export function unpinStep(id, stepId) {
-  const { chord } = pieceOf(id).steps[indexOf(id, stepId)];
-  return changeStep(id, stepId, { chord: { ...chord, octaveShift: 0 }, voicingNotes: null });
+  const { chord } = stepOf(id, stepId);
+  return changeStep(id, stepId, { chord: chord && { ...chord, octaveShift: 0 }, ...NO_PIN });
 }
 
 export function shiftStep(id, stepId, direction) {
-  const shifted = tryShift(voicedSteps(pieceOf(id))[indexOf(id, stepId)], direction);
-  return Boolean(shifted) && pinStep(id, stepId, shifted);
+  const voiced = voicedSteps(pieceOf(id))[indexOf(id, stepId)];
+  const shifted = voiced.chord && tryShift(voiced, direction);
+  return Boolean(shifted) && pinStep(id, stepId, { ...shifted, family: voiced.family });
 }
 
 export function moveStep(id, from, to) {

@@ -70,7 +70,8 @@ test('the 513th step is refused, however it comes', () => {
 test('after any run of edits, a relaunch finds exactly what was on screen', async () => {
   const at = (n) => steps()[n % steps().length].id;
   const EDITS = [
-    () => app.addChart(ID, 'F#m7b5 B7alt | C/Bb'),
+    () => app.addChart(ID, 'F#m7b5 B7alt | C/Bb N.C. Cbadd2'),
+    (n) => app.transposePiece(ID, (n % 5) - 2),
     (n) => steps().length > 1 && app.deleteStep(ID, at(n)),
     () => {
       const { toast } = app.useToastStore.getState();
@@ -85,6 +86,7 @@ test('after any run of edits, a relaunch finds exactly what was on screen', asyn
     (n) =>
       app.changeProgression(ID, {
         voicing: {
+          ...app.pieceOf(ID).progression.voicing,
           family: n % 2 ? 'quartal' : 'standard',
           leading: 'smooth',
           autoInversions: n % 3 === 0,
@@ -108,4 +110,30 @@ test('a tone that conflicts with the chord changes nothing', () => {
   app.changeStepChord(ID, G7, { extensions: [9] });
   expect(app.changeStepChord(ID, G7, { alterations: ['b9'] })).toBe(false);
   expect(steps()[1].chord).toMatchObject({ extensions: [9], alterations: [] });
+});
+
+test('a pin keeps its family until the pin goes', () => {
+  const family = () => steps()[1].voicingFamily;
+  app.pinStep(ID, G7, {
+    chord: steps()[1].chord,
+    voicing: { notes: [43, 53, 59] },
+    family: 'shell',
+  });
+  app.transposePiece(ID, 2);
+  expect([pinOf(G7), family()]).toEqual([[45, 55, 61], 'shell']);
+  app.unpinStep(ID, G7);
+  expect(family()).toBeNull();
+});
+
+test.each(['Intro: C G', 'C Gx7 G', 'Do Sol', '| C D E F G |'])('%j waits for a yes', (text) => {
+  const { preview } = app.addChart(ID, text);
+  expect(steps()).toHaveLength(3);
+  expect(app.addChart(ID, text, { confirmed: true })).toEqual({ added: true });
+  expect(steps().slice(3)).toMatchObject(preview.steps);
+});
+
+test('a chart is read in the notation of the settings', () => {
+  app.changeSettings({ notation: 'german' });
+  expect(app.addChart(ID, 'B a')).toEqual({ added: true });
+  expect(steps().slice(3)).toMatchObject([{ chord: { root: 10 } }, { chord: { quality: 'min' } }]);
 });

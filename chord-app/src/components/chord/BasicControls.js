@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import { pitchName } from '../../engine';
+import { pitchName, TRIADS } from '../../engine';
 import { useLocks } from '../../stores/gate';
 import AppText from '../AppText';
 import ChipGroup from '../ChipGroup';
-import { FOUR_NOTE_QUALITIES, PITCH_CLASSES, qualityOptions, TRIADS } from './chordOptions';
+import { FOUR_NOTE_QUALITIES, PITCH_CLASSES, qualityOptions } from './chordOptions';
 import SpellingChips from './SpellingChips';
 
 /** A chord's root, spelling and quality. */

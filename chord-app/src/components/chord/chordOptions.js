@@ -1,4 +1,4 @@
-import { ALTERATIONS, QUALITIES, withSigns } from '../../engine';
+import { ALTERATIONS, QUALITIES, TRIADS, withSigns } from '../../engine';
 
 // The chips of the chord controls. `locked` is what useLocks gives.
 
@@ -6,8 +6,9 @@ import { ALTERATIONS, QUALITIES, withSigns } from '../../engine';
 export const MORE_QUALITIES = ['7sus4', '7sus2', '7no3', '5'];
 export const MORE_ALTERATIONS = ['#11', 'b13'];
 
-export const TRIADS = QUALITIES.slice(0, 6);
-export const FOUR_NOTE_QUALITIES = QUALITIES.slice(6).filter((q) => !MORE_QUALITIES.includes(q));
+export const FOUR_NOTE_QUALITIES = QUALITIES.filter(
+  (quality) => ![...TRIADS, ...MORE_QUALITIES].includes(quality)
+);
 export const MAIN_ALTERATIONS = ALTERATIONS.filter((tone) => !MORE_ALTERATIONS.includes(tone));
 
 export const PITCH_CLASSES = Array.from({ length: 12 }, (_, pitch) => pitch);

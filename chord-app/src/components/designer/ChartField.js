@@ -7,32 +7,40 @@ import { SPACE } from '../../constants/tokens';
 import { MAX_CHART_LENGTH } from '../../engine';
 import { setChartDraft, useChartDraft } from '../../stores/chartDrafts';
 import { addChart } from '../../stores/stepEdits';
+import { refusalText } from '../../utils/refusalText';
 import { excerpt } from '../../utils/typedText';
 import AppText from '../AppText';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
 import Field from '../Field';
+import ChartPreview from './ChartPreview';
 
 const LINE_HEIGHT = 22;
 const MAX_LINES = 4;
+
+function problemText(t, { reason, text, cause }) {
+  if (cause) return refusalText(t, text, cause);
+  const max = reason === 'tooMany' ? MAX_STEPS : MAX_CHART_LENGTH;
+  return t(`chart.${reason}`, { text: excerpt(text), max });
+}
 
 export default function ChartField({ progressionId, locked }) {
   const { t } = useTranslation();
   const text = useChartDraft(progressionId);
   const [problem, setProblem] = useState(null);
+  const [preview, setPreview] = useState(null);
   const edit = (typed) => {
     setChartDraft(progressionId, typed);
     setProblem(null);
   };
-  const add = () => {
-    const result = addChart(progressionId, text);
+  const add = (confirmed) => {
+    const result = addChart(progressionId, text, { confirmed });
     setProblem(result.problem);
-    if (!result.added) return;
-    edit('');
-    Keyboard.dismiss();
+    setPreview(result.preview);
+    if (result.added) edit('');
+    if (result.added || result.preview) Keyboard.dismiss();
   };
   const lines = Math.min(MAX_LINES, Math.max(text.split('\n').length, Math.ceil(text.length / 20)));
-  const max = problem?.reason === 'tooMany' ? MAX_STEPS : MAX_CHART_LENGTH;
   return (
     <View style={styles.block}>
       <AppText size="caption" color="muted">
@@ -49,11 +57,12 @@ export default function ChartField({ progressionId, locked }) {
           onChangeText={edit}
           style={[styles.field, { height: (lines + 1) * LINE_HEIGHT }]}
         />
-        <Button kind="primary" label={t('common.add')} locked={locked} onPress={add} />
+        <Button kind="primary" label={t('common.add')} locked={locked} onPress={() => add(false)} />
       </View>
-      <ErrorText>
-        {problem && t(`chart.${problem.reason}`, { text: excerpt(problem.text), max })}
-      </ErrorText>
+      <ErrorText>{problem && problemText(t, problem)}</ErrorText>
+      {preview && (
+        <ChartPreview chart={preview} onAdd={() => add(true)} onClose={() => setPreview(null)} />
+      )}
     </View>
   );
 }

@@ -3,15 +3,15 @@ import { usePiece, voicedSteps } from '../../stores/voicedSteps';
 import { rangeOf } from '../../utils/keyLayout';
 import Keyboard61 from '../chord/Keyboard61';
 
-/** The keyboard of the sounding step, or at rest of the step last opened, or of the first. */
+/** The keys that sound, or when stopped those of the step last opened, or of the first. */
 export default function PlayheadKeyboard({ id, restingId }) {
-  const stepId = usePlaybackStore((state) => state.stepId) ?? restingId;
-  const { steps, voiced } = usePiece(id, (piece) => ({
-    steps: piece.steps,
-    voiced: voicedSteps(piece),
-  }));
-  if (steps.length === 0) return <Keyboard61 />;
+  const playing = usePlaybackStore((state) => state.playingId === id);
+  const sounding = usePlaybackStore((state) => state.sounding);
+  const piece = usePiece(id, (open) => ({ steps: open.steps, voiced: voicedSteps(open) }));
+  if (!piece?.steps.length) return <Keyboard61 />;
+  const { steps, voiced } = piece;
   const range = rangeOf(voiced.map((each) => each.voicing));
-  const { chord, voicing } = voiced[steps.findIndex((step) => step.id === stepId)] ?? voiced[0];
-  return <Keyboard61 chord={chord} voicing={voicing} range={range} />;
+  const resting = voiced[steps.findIndex((step) => step.id === restingId)] ?? voiced[0];
+  const shown = playing ? sounding : resting;
+  return <Keyboard61 chord={shown?.chord} voicing={shown?.voicing} range={range} />;
 }

@@ -28,11 +28,12 @@ const symbolSize = ({ length }) => (length > 8 ? 'caption' : length > 6 ? 'small
 
 const faceOf = ({ step, voiced }) => ({
   symbol: chordSymbol(voiced.chord),
+  isRest: step.chord === null,
   beats: step.durationBeats,
   moved: voiced.moved,
   pinned: voiced.pinned,
   missed: voiced.missedTopNote,
-  topName: step.topNote && nameWithOctave(voiced.chord, step.topNote),
+  topName: voiced.chord && step.topNote && nameWithOctave(voiced.chord, step.topNote),
 });
 
 /** One step of the timeline, after the semitones moved to reach it. It follows its own edits. */
@@ -43,10 +44,10 @@ function StepCard({ progressionId, id, selected, onOpen, listPan, lifted }) {
   const face = useStep(progressionId, id, faceOf);
   if (!face) return null;
 
-  const { symbol, beats, moved, pinned, missed, topName } = face;
+  const { symbol, isRest, beats, moved, pinned, missed, topName } = face;
   const length = t('designer.beats', { count: beats });
   const spoken = [
-    symbol,
+    isRest ? t('step.rest') : symbol,
     length,
     pinned && t('designer.pinned'),
     topName && t(missed ? 'step.topMissed' : 'designer.topIs', { name: topName }),
@@ -78,12 +79,17 @@ function StepCard({ progressionId, id, selected, onOpen, listPan, lifted }) {
           delayLongPress={LONG_PRESS_MS}
           onLongPress={() => passGate('editProgressions') && drag()}
           onPress={() => onOpen(id)}
-          style={[styles.card, selected && styles.selected, playing && styles.playing]}
+          style={[
+            styles.card,
+            isRest && styles.rest,
+            selected && styles.selected,
+            playing && styles.playing,
+          ]}
         >
           <AppText
             testID="card-symbol"
             size={symbolSize(symbol)}
-            color={ink}
+            color={isRest ? faint : ink}
             music
             bold={symbol.length <= 16}
             maxFontSizeMultiplier={1.15}
@@ -135,6 +141,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.raised,
   },
+  rest: { borderStyle: 'dashed', borderColor: COLORS.control, backgroundColor: COLORS.page },
   selected: { borderColor: COLORS.lilac },
   playing: { borderColor: COLORS.teal, backgroundColor: COLORS.teal },
   centred: { maxWidth: '100%', textAlign: 'center' },

@@ -61,20 +61,24 @@ export default function StepControls({ id, place, locked }) {
         locked={locked}
         onChange={(durationBeats) => changeStep(id, stepId, { durationBeats })}
       />
-      <VoicingChooser
-        key={`voicing ${stepId}`}
-        step={step}
-        voiced={voiced}
-        locked={locked}
-        onPin={heard(pinStep)}
-        onUnpin={heard(unpinStep)}
-        onTopNote={heard(setTopNote)}
-      />
-      <ChordControls
-        chord={step.chord}
-        onChange={(changes) => changeStepChord(id, stepId, changes)}
-        onShift={(direction) => shiftStep(id, stepId, direction)}
-      />
+      {step.chord && (
+        <>
+          <VoicingChooser
+            key={`voicing ${stepId}`}
+            step={step}
+            voiced={voiced}
+            locked={locked}
+            onPin={heard(pinStep)}
+            onUnpin={heard(unpinStep)}
+            onTopNote={heard(setTopNote)}
+          />
+          <ChordControls
+            chord={step.chord}
+            onChange={(changes) => changeStepChord(id, stepId, changes)}
+            onShift={(direction) => shiftStep(id, stepId, direction)}
+          />
+        </>
+      )}
     </View>
   );
 }

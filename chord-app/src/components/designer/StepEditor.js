@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS } from '../../constants/tokens';
+import { COLORS, SPACE } from '../../constants/tokens';
 import { useStep } from '../../stores/voicedSteps';
+import AppText from '../AppText';
 import Button from '../Button';
 import ChordReadout from '../chord/ChordReadout';
 import Keyboard61 from '../chord/Keyboard61';
@@ -23,12 +24,31 @@ export default function StepEditor({ id, stepId, locked, onClose }) {
   // They must never lag on another step, where a tap would edit the wrong card.
   const settled = deferred?.step.id === stepId ? deferred : place;
   const { chord, voicing } = place.voiced;
+  const done = (
+    <Button iconOnly kind="primary" icon={Check} label={t('common.done')} onPress={onClose} />
+  );
   return (
-    <View testID="step-sheet" role="dialog" aria-label={t('step.title')} style={styles.editor}>
-      <ChordReadout chord={chord} voicing={voicing}>
-        <Button iconOnly kind="primary" icon={Check} label={t('common.done')} onPress={onClose} />
-      </ChordReadout>
-      <Keyboard61 chord={chord} voicing={voicing} compact />
+    <View
+      testID="step-sheet"
+      role="dialog"
+      aria-label={t(chord ? 'step.title' : 'step.rest')}
+      style={styles.editor}
+    >
+      {chord ? (
+        <>
+          <ChordReadout chord={chord} voicing={voicing}>
+            {done}
+          </ChordReadout>
+          <Keyboard61 chord={chord} voicing={voicing} compact />
+        </>
+      ) : (
+        <View style={styles.rest}>
+          <AppText size="heading" bold style={styles.fill}>
+            {t('step.rest')}
+          </AppText>
+          {done}
+        </View>
+      )}
       <BottomSheetScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
@@ -40,4 +60,14 @@ export default function StepEditor({ id, stepId, locked, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ editor: { flex: 1, backgroundColor: COLORS.page } });
+const styles = StyleSheet.create({
+  editor: { flex: 1, backgroundColor: COLORS.page },
+  rest: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    backgroundColor: COLORS.panel,
+  },
+  fill: { flex: 1 },
+});
