@@ -1,10 +1,7 @@
-import { is } from 'valibot';
-
 import { MAX_STEPS, UNDO_MS } from '../constants/limits';
 import { chordSymbol, parseChart, transposeSteps } from '../engine';
-import { STEP } from '../services/storage/records';
 import { keepsVoicing, tryEdit, tryShift } from './chordEdits';
-import { currentChord, useChordStore } from './chordStore';
+import { currentChord } from './chordStore';
 import { passGate } from './gate';
 import { newId, pieceOf, savePiece } from './progressionsStore';
 import { inSpelling, useSettingsStore } from './settingsStore';
@@ -36,9 +33,8 @@ function insertStep(id, index, step) {
 
 /** Adds the Builder's chord for one bar, pinned if leading would undo a choice made there. */
 export function addCurrentChord(id) {
-  const { chord, voicing, isPicked } = currentChord();
+  const { chord, voicing, family, isPicked } = currentChord();
   const { progression, steps } = pieceOf(id);
-  const family = isPicked ? useChordStore.getState().picked.family : null;
   const pin = (isPicked || chord.octaveShift !== 0) && pinOf(voicing, family);
   const step = newStep({ chord, ...pin, durationBeats: progression.beatsPerBar });
   return insertStep(id, steps.length, step);
@@ -71,7 +67,7 @@ export const transposePiece = (id, semitones) =>
 export function changeStep(id, stepId, changes) {
   const index = indexOf(id, stepId);
   const step = { ...pieceOf(id).steps[index], ...changes };
-  return is(STEP, step) && spliceSteps(id, index, 1, [step]);
+  return spliceSteps(id, index, 1, [step]);
 }
 
 export function changeStepChord(id, stepId, changes) {

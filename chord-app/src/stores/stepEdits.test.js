@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { seeded } from '../../testing/engine/arbitraries';
 import { SAVED_SONGS } from '../../testing/fixtures';
 import { createDisk, launchStores, written } from '../../testing/launchStores';
+import { DEFAULT_CHORD, exploreVoicings } from '../engine';
 
 const ID = 'cadence';
 const G7 = 'cadence1';
@@ -56,6 +57,13 @@ test('a chord from the Builder is pinned only if its octave or voicing was chose
       .slice(3)
       .map((step) => step.voicingNotes)
   ).toEqual([null, [48, 52, 55]]);
+});
+
+test('a voicing used in the Builder brings its family', () => {
+  const [row] = exploreVoicings(DEFAULT_CHORD, { family: 'twoHand' });
+  app.pickVoicing(row, 'twoHand');
+  app.addCurrentChord(ID);
+  expect(steps()[3]).toMatchObject({ voicingNotes: row.voicing.notes, voicingFamily: 'twoHand' });
 });
 
 test('the 513th step is refused, however it comes', () => {
