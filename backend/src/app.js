@@ -42,7 +42,7 @@ function answerError(error, context) {
   const refusal = error instanceof Refusal ? error : new Refusal(500, `Unexpected ${error.name}`);
   const hungUp = context.req.raw.signal.aborted;
   if (refusal.status >= 500 && !hungUp) console.error(`${refusal.status} ${refusal.message}`);
-  return context.json({ error: refusal.message }, refusal.status);
+  return context.json({ error: refusal.message, reason: refusal.reason }, refusal.status);
 }
 
 export function createApp(settings) {

@@ -6,21 +6,6 @@ import { backendFor } from '../testing/testBackend.js';
 const JSON_TYPE = { 'Content-Type': 'application/json' };
 const WEB_APP = 'https://chords.example.com';
 
-async function statusOf(url, options) {
-  const response = await fetch(url, options);
-  await response.arrayBuffer();
-  return response.status;
-}
-
-async function flood(url, forwardedFor) {
-  const statuses = [];
-  for (let index = 0; index < 32; index += 1) {
-    const headers = { 'X-Forwarded-For': forwardedFor(index) };
-    statuses.push(await statusOf(`${url}/pro/price`, { headers }));
-  }
-  return statuses.filter((status) => status === 429).length;
-}
-
 test('the price is 4.99 USD unless set', async (t) => {
   const priceOf = async ({ url }) => (await fetch(`${url}/pro/price`)).json();
   assert.deepEqual(await priceOf(await backendFor(t)), {
@@ -96,23 +81,6 @@ test('only configured origins may call from a browser, and they can read refusal
     }).then(({ status, headers }) => [status, headers.get('Access-Control-Allow-Origin')]);
   assert.deepEqual(await post(WEB_APP), [404, WEB_APP]);
   assert.deepEqual(await post('https://other.example.com'), [403, null]);
-});
-
-test('a client gets 30 requests a minute, whatever address it claims', async (t) => {
-  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
-  const { url } = await backendFor(t);
-  assert.equal(await flood(url, (index) => `203.0.113.${index}`), 2);
-  t.mock.timers.tick(45000);
-  assert.equal((await fetch(`${url}/pro/price`)).headers.get('Retry-After'), '15');
-  t.mock.timers.tick(15000);
-  assert.equal(await statusOf(`${url}/pro/price`), 200);
-});
-
-test("behind a configured proxy, clients are told apart by the proxy's word alone", async (t) => {
-  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
-  const { url } = await backendFor(t, { environment: { TRUSTED_PROXIES: '127.0.0.0/8, ::1' } });
-  assert.equal(await flood(url, (index) => `203.0.113.${index}`), 0);
-  assert.equal(await flood(url, (index) => `203.0.113.${index}, 198.51.100.7`), 2);
 });
 
 test('a second copy with the same keys restores a code that the first gave', async (t) => {

@@ -31,7 +31,9 @@ const listOf = (commaSeparated) => commaSeparated.split(/[\s,]+/).filter(Boolean
 
 function readProxies(list) {
   const proxies = new BlockList();
-  for (const [address, bits] of listOf(list).map((range) => range.split('/'))) {
+  if (list === 'none') return proxies;
+  const ranges = v.parse(v.pipe(v.array(text), v.nonEmpty()), listOf(list));
+  for (const [address, bits] of ranges.map((range) => range.split('/'))) {
     const [family, allBits] = isIPv6(address) ? ['ipv6', 128] : ['ipv4', 32];
     proxies.addSubnet(address, bits ? Number(bits) : allBits, family);
   }
@@ -59,8 +61,13 @@ const SERVER = {
     readAs('a list of URLs', (list) => listOf(list).map((origin) => new URL(origin).origin)),
     ''
   ),
-  TRUSTED_PROXIES: v.optional(readAs('a list of addresses or CIDR ranges', readProxies), ''),
+  TRUSTED_PROXIES: readAs('a list of addresses or CIDR ranges, or `none`', readProxies),
 };
+
+// No default is safe: an unknown proxy makes all users one client, and a wrongly trusted one lets
+// a client be many.
+const PROXY_ADVICE =
+  'Give the address of the proxy that appends clients to X-Forwarded-For, or `none`.';
 
 const APPLE = {
   APPLE_BUNDLE_ID: text,
@@ -86,7 +93,10 @@ function parseEnvironment(environment) {
   const stores = [APPLE, GOOGLE].filter((store) => Object.keys(store).some((key) => key in given));
   const schema = v.object(Object.assign({}, SERVER, ...stores), 'is not set');
   const { output, issues = [] } = v.safeParse(schema, given);
-  const faults = issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`);
+  const faults = issues.map((issue) => {
+    const name = v.getDotPath(issue);
+    return `${name} ${issue.message}.${name === 'TRUSTED_PROXIES' ? ` ${PROXY_ADVICE}` : ''}`;
+  });
   if (stores.length === 0) faults.push('No store is set up: give the APPLE_ or GOOGLE_ settings.');
   if (faults.length > 0) {
     throw new Error([...faults, '`npm run keys` writes a .env file to fill in.'].join('\n'));

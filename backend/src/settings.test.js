@@ -10,7 +10,7 @@ after(stop);
 test('with nothing set, every missing setting is named at once', () => {
   assert.throws(
     () => readSettings({}),
-    /ENTITLEMENT_PRIVATE_KEY is not set.\nCODE_SECRET is not set.\nNo store is set up/
+    /ENTITLEMENT_PRIVATE_KEY is not set.\nCODE_SECRET is not set.\nTRUSTED_PROXIES is not set.*\nNo store is set up/
   );
 });
 
@@ -18,6 +18,7 @@ test('one store is enough, and the defaults expose nothing', () => {
   const settings = readSettings({
     ENTITLEMENT_PRIVATE_KEY: keys.privateKey,
     CODE_SECRET: keys.codeSecret,
+    TRUSTED_PROXIES: 'none',
     ...apple.settings,
   });
   assert.equal(settings.google, undefined);
@@ -42,6 +43,16 @@ test('a faulty setting is named, and its value is not quoted', () => {
       ({ message }) => message.startsWith(`${name} must be`) && !message.includes(value),
       name
     );
+  }
+});
+
+test('it does not start until it is told about its proxy', () => {
+  assert.throws(
+    () => readSettings({ ...environment, TRUSTED_PROXIES: '' }),
+    /TRUSTED_PROXIES is not set. Give the address of the proxy/
+  );
+  for (const TRUSTED_PROXIES of [' , ', 'none, 10.0.0.1', '10.0.0.0/x']) {
+    assert.throws(() => readSettings({ ...environment, TRUSTED_PROXIES }), /TRUSTED_PROXIES must/);
   }
 });
 

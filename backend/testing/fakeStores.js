@@ -18,6 +18,7 @@ export async function startFakeStores(keys = makeKeys()) {
       ENTITLEMENT_PRIVATE_KEY: keys.privateKey,
       CODE_SECRET: keys.codeSecret,
       PORT: '0',
+      TRUSTED_PROXIES: 'none',
       ...apple.settings,
       ...google.settings,
     },

@@ -45,7 +45,8 @@ test('the packed backend makes its keys, starts and verifies a purchase', async 
 
   const stores = await startFakeStores();
   t.after(stores.stop);
-  const lines = Object.entries({ ...stores.apple.settings, PORT: 0 }).map((pair) => pair.join('='));
+  const settings = { ...stores.apple.settings, PORT: 0, TRUSTED_PROXIES: '127.0.0.1' };
+  const lines = Object.entries(settings).map((pair) => pair.join('='));
   appendFileSync(path.join(cwd, '.env'), lines.join('\n'));
   const { url } = await spawnBackend(t, ['bin/start.js'], { cwd, env: {} });
 

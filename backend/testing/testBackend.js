@@ -14,10 +14,9 @@ export async function postCode(url, purchaseCode) {
 /** The backend in this process, over fake stores. Stopping it twice does no harm. */
 export async function startTestBackend({ keys, environment, settings } = {}) {
   const stores = await startFakeStores(keys);
-  const server = await startServer({
-    ...readSettings({ ...stores.environment, ...environment }),
-    ...settings,
-  }).catch((error) => stores.stop().then(() => Promise.reject(error)));
+  const start = async () =>
+    startServer({ ...readSettings({ ...stores.environment, ...environment }), ...settings });
+  const server = await start().catch((error) => stores.stop().then(() => Promise.reject(error)));
   return {
     ...stores,
     url: server.url,

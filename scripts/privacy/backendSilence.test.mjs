@@ -39,7 +39,12 @@ async function runBackend(t, flags) {
   });
   assert.deepEqual(await askEverything(url, stores), [200, 400, 403, 404, 413, 429, 503]);
   const { output } = await stop();
-  assert.equal(output, `Listening on ${url}\n503 Google answered 500\n503 Apple did not answer\n`);
+  assert.deepEqual(output.trim().split('\n'), [
+    `Listening on ${url}`,
+    '503 Google answered 500',
+    '503 Apple did not answer',
+    '429 A client is over the limit',
+  ]);
   return home;
 }
 

@@ -1,5 +1,5 @@
 import { PRODUCT_ID } from '../entitlement.js';
-import { notOurPurchase, storeUnavailable, unknownCode } from '../refusals.js';
+import { notOurPurchase, paymentPending, storeUnavailable, unknownCode } from '../refusals.js';
 import { askStore } from './askStore.js';
 import { googleAccess } from './googleAccess.js';
 
@@ -7,23 +7,25 @@ import { googleAccess } from './googleAccess.js';
 // codes of up to 1,800 characters.
 const GOOGLE_CODE = /^G1\.(\w[\w.-]{0,1796})$/;
 const NO_SUCH_TOKEN = [400, 404, 410];
-// By purchaseState. The third, 2, is a payment that has not arrived yet.
-const STATUSES = { 0: 'pro', 1: 'free' };
+// By purchaseState.
+const STATUSES = { 0: 'pro', 1: 'free', 2: 'pending' };
 
 /** The Google Play Developer API. Its codes are `G1.<purchase token>`. */
 export function connectGoogle({ packageName, account, url }) {
   const access = googleAccess(account);
   const product = `${url}/androidpublisher/v3/applications/${packageName}/purchases/products/${PRODUCT_ID}`;
 
-  async function ask(method, path, signal) {
+  async function askOnce(method, path, signal) {
     const headers = { Authorization: `Bearer ${await access.token(signal)}` };
-    const reply = await askStore('Google', `${product}/tokens/${path}`, {
-      method,
-      headers,
-      signal,
-    });
-    if (reply.status === 401) access.forget();
-    return reply;
+    return askStore('Google', `${product}/tokens/${path}`, { method, headers, signal });
+  }
+
+  // Google may revoke an access token long before it expires.
+  async function ask(...request) {
+    const reply = await askOnce(...request);
+    if (reply.status !== 401) return reply;
+    access.forget();
+    return askOnce(...request);
   }
 
   async function fetchPurchase(token, signal) {
@@ -32,7 +34,8 @@ export function connectGoogle({ packageName, account, url }) {
     if (body.error?.errors?.[0]?.reason === 'applicationNotFound') {
       throw storeUnavailable('Google does not know GOOGLE_PACKAGE_NAME');
     }
-    if (NO_SUCH_TOKEN.includes(status)) throw unknownCode();
+    // Google's front end has error pages of its own, which say nothing about the token.
+    if (NO_SUCH_TOKEN.includes(status) && body.error?.code === status) throw unknownCode();
     if (status !== 200) throw storeUnavailable(`Google answered ${status}`);
     if ((body.productId ?? PRODUCT_ID) !== PRODUCT_ID) throw notOurPurchase();
     return body;
@@ -50,7 +53,8 @@ export function connectGoogle({ packageName, account, url }) {
       const [, token] = GOOGLE_CODE.exec(purchaseCode);
       const purchase = await fetchPurchase(token, signal);
       const status = STATUSES[purchase.purchaseState];
-      if (!status) throw storeUnavailable('Google has not confirmed the payment');
+      if (!status) throw storeUnavailable("Google's reply has no purchase state");
+      if (status === 'pending') throw paymentPending();
       if (status === 'pro' && purchase.acknowledgementState !== 1) await acknowledge(token, signal);
       return { status, purchaseCode };
     },

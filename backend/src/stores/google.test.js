@@ -30,9 +30,10 @@ test('a refund gives a signed free', async (t) => {
   assert.ok(isSigned(body, keys.publicKey));
 });
 
-test('a payment that has not arrived gets 503, and is not acknowledged', async (t) => {
+test('a payment that has not arrived says so, and is not acknowledged', async (t) => {
   const { google, verify } = await backendFor(t);
-  assert.equal((await verify(google.sell({ purchaseState: 2 }).code)).status, 503);
+  const { status, body } = await verify(google.sell({ purchaseState: 2 }).code);
+  assert.deepEqual([status, body.reason], [503, 'pending']);
   assert.equal(count(google.requests, /:acknowledge$/), 0);
 });
 
@@ -56,8 +57,15 @@ test("an unknown token gets 404, and Google's own trouble 503", async (t) => {
     google.fault = onPurchases((context) => googleError(context, Number(fromGoogle), 'reason'));
     assert.equal((await verify(google.sell().code)).status, expected, fromGoogle);
   }
-  google.fault = onPurchases((context) => context.html('<h1>Maintenance</h1>'));
-  assert.equal((await verify(google.sell().code)).status, 503);
+});
+
+test("a page that is not the API's own answer is never a verdict", async (t) => {
+  const { google, verify } = await backendFor(t);
+  for (const fromGoogle of [200, 400, 404, 410, 502]) {
+    google.fault = onPurchases((context) => context.html('<h1>Error</h1>', fromGoogle));
+    const { status, body } = await verify(google.sell().code);
+    assert.deepEqual([status, body.reason], [503, 'store'], String(fromGoogle));
+  }
 });
 
 test('a wrong package name is our fault, not a bad code', async (t) => {
@@ -78,11 +86,29 @@ test('an access token is renewed when Google refuses it, and before it expires',
   const { code } = google.sell();
   await verify(code);
   google.revokeAccess();
-  assert.equal((await verify(code)).status, 503);
   assert.equal((await verify(code)).status, 200);
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 3590 * 1000 });
   assert.equal((await verify(code)).status, 200);
   assert.equal(count(google.requests, /^POST \/token$/), 3);
+});
+
+test('a token revoked just before the acknowledgement is renewed too', async (t) => {
+  const { google, verify } = await backendFor(t);
+  google.fault = ({ req }) => {
+    if (!req.path.endsWith(':acknowledge')) return;
+    google.revokeAccess();
+    google.fault = null;
+  };
+  const { code, purchase } = google.sell();
+  assert.deepEqual([(await verify(code)).status, purchase.acknowledgementState], [200, 1]);
+});
+
+test('a new token is tried once, and no more', async (t) => {
+  const { google, verify, logged } = await backendFor(t);
+  google.fault = onPurchases((context) => googleError(context, 401, 'authError'));
+  assert.equal((await verify(google.sell().code)).status, 503);
+  assert.equal(count(google.requests, /^GET /), 2);
+  assert.deepEqual(logged(), ['503 Google answered 401']);
 });
 
 test('a store that hangs or is down gets 503', async (t) => {
