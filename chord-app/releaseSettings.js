@@ -17,7 +17,14 @@ function keyFault(key) {
   return published ? 'is the development key, with which anyone can unlock Pro' : null;
 }
 
-const CHECKS = { EXPO_PUBLIC_BACKEND_URL: urlFault, EXPO_PUBLIC_ENTITLEMENT_KEY: keyFault };
+const codesFault = (choice) =>
+  !choice || ['shown', 'hidden'].includes(choice) ? null : 'must be `shown` or `hidden`';
+
+const CHECKS = {
+  EXPO_PUBLIC_BACKEND_URL: urlFault,
+  EXPO_PUBLIC_ENTITLEMENT_KEY: keyFault,
+  EXPO_PUBLIC_IOS_PURCHASE_CODES: codesFault,
+};
 const RELEASE_SETTINGS = Object.keys(CHECKS);
 
 /** Throws unless the environment holds what a release needs in order to sell Pro. */

@@ -69,9 +69,65 @@ test('a refund leaves progressions playable, and read-only', async ({ app }) => 
   await expect(app.byId('card-playing')).toContainText('G7');
 });
 
-test('an entitlement that was edited counts as free', async ({ app }) => {
-  const edited = { ...JSON.parse(proRecord()), purchaseCode: 'G1.someone-else' };
+test('a damaged entitlement counts as free, and its notice leads to Restore', async ({ app }) => {
+  const edited = { ...JSON.parse(proRecord()), purchaseCode: backend.purchaseCode };
+  const notice = app.text(app.words.upgrade.notice.damaged);
   await app.open({ storage: { [ENTITLEMENT_KEY]: JSON.stringify(edited) } });
   await app.tab('Settings');
   await expect(app.text('Free')).toBeVisible();
+  await expect(notice).toBeVisible();
+  await app.button('Restore').tap();
+  await expect(app.field('Purchase code')).toHaveValue(backend.purchaseCode);
+  await app.button('Restore').tap();
+  await expect(app.button('Copy purchase code')).toBeVisible();
+  await app.restart();
+  await expect(notice).toBeHidden();
+});
+
+test("a pending payment, the store's trouble and a 429 each say so", async ({ app, request }) => {
+  const { codePending, storeError, tooMany } = app.words.upgrade.notice;
+  await app.open();
+  await app.tone('9').tap();
+  await restore(app, backend.google.sell({ purchaseState: 2 }).code);
+  await expect(app.text(codePending)).toBeVisible();
+  backend.google.fault = (context) => context.html('<h1>Not found</h1>', 404);
+  await restore(app, backend.purchaseCode);
+  await expect(app.text(storeError)).toBeVisible();
+  for (let count = 0; count < 30; count += 1) await request.get(`${BACKEND_URL}/pro/price`);
+  await restore(app, backend.purchaseCode);
+  await expect(app.text(tooMany)).toBeVisible();
+});
+
+test('the price arrives when the connection does', async ({ app, context }) => {
+  await app.open();
+  await context.setOffline(true);
+  await app.tone('9').tap();
+  await expect(app.text('Connection needed to purchase')).toBeVisible();
+  await context.setOffline(false);
+  await expect(app.text('$4.99, once')).toBeVisible();
+  await expect(app.text('Connection needed to purchase')).toBeHidden();
+});
+
+test('Pro restored into full storage is saved by Try again', async ({ app, page }) => {
+  const notice = app.text(app.words.upgrade.notice.notSaved);
+  await app.open();
+  await page.evaluate(() => {
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch {
+        // The next, smaller piece may fit.
+      }
+    }
+  });
+  await app.tone('9').tap();
+  await restore(app, backend.purchaseCode);
+  await expect(app.symbol).toBeVisible();
+  await expect(notice).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await app.button('Try again').first().tap();
+  await expect(notice).toBeHidden();
+  await app.restart();
+  await app.tone('9').tap();
+  await expect(app.symbol).toHaveText('Cadd9');
 });

@@ -117,3 +117,14 @@ test('no iOS privacy manifest, ours or a library’s, declares tracking or colle
     assert.deepEqual(manifest.NSPrivacyCollectedDataTypes ?? [], [], file);
   }
 });
+
+test("both stores are told the app's languages, and the layout never turns right to left", () => {
+  const languages = readdirSync(path.join(APP, 'src/locales')).filter((name) => name.length === 2);
+  const resource = (file) =>
+    readFileSync(path.join(project, 'android/app/src/main/res', file), 'utf8');
+  const onAndroid = resource('xml/locales_config.xml').match(/(?<=android:name=")\w+/g);
+  assert.deepEqual(info.CFBundleLocalizations.sort(), languages);
+  assert.deepEqual(onAndroid.sort(), languages);
+  assert.equal(info.ExpoLocalization_supportsRTL, false);
+  assert.match(resource('values/strings.xml'), /"ExpoLocalization_supportsRTL"[^>]*>false</);
+});

@@ -24,6 +24,13 @@ test('a release needs both settings', () => {
   assert.throws(() => checkReleaseSettings({ ...GOOD, EXPO_PUBLIC_ENTITLEMENT_KEY: 'ab' }), /64/);
 });
 
+test('a misspelt wish to hide purchase codes stops the release', () => {
+  const withCodes = (choice) => () =>
+    checkReleaseSettings({ ...GOOD, EXPO_PUBLIC_IOS_PURCHASE_CODES: choice });
+  assert.doesNotThrow(withCodes('hidden'));
+  assert.throws(withCodes('hide'), /must be `shown` or `hidden`/);
+});
+
 test('a release sends codes over https, or to this machine', () => {
   assert.doesNotThrow(withUrl('https://example.com/chords'));
   assert.doesNotThrow(withUrl('http://localhost:8787'));

@@ -24,5 +24,5 @@ export async function startBackend() {
     environment: { PORT: new URL(BACKEND_URL).port, ALLOWED_ORIGINS: WEB_ORIGIN },
   });
   const { code, refund } = backend.google.sell();
-  return { purchaseCode: code, refund, stop: backend.stop };
+  return { google: backend.google, purchaseCode: code, refund, stop: backend.stop };
 }

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { AFTER_LAUNCH_MS } from '../constants/limits';
 import { COLORS } from '../constants/tokens';
 import { useGateStore } from '../stores/gate';
+import { watchPurchases } from '../stores/purchases';
 import ArticleScreen from './ArticleScreen';
 import BuilderScreen from './BuilderScreen';
 import { getDesigner, prefetchDesigner } from './designerLoader';
@@ -32,6 +33,7 @@ const THEME = {
 export default function RootStack() {
   const navigation = useNavigationContainerRef();
   useEffect(() => useGateStore.subscribe(() => navigation.navigate('Upgrade')), [navigation]);
+  useEffect(() => watchPurchases(), []);
   useEffect(() => {
     const timer = setTimeout(prefetchDesigner, AFTER_LAUNCH_MS);
     return () => clearTimeout(timer);

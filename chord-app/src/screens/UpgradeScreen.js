@@ -1,55 +1,52 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '../components/AppText';
-import Banner from '../components/Banner';
 import Button from '../components/Button';
-import Field from '../components/Field';
 import Page from '../components/Page';
+import RestoreForm from '../components/pro/RestoreForm';
+import UpgradeNotice from '../components/pro/UpgradeNotice';
 import ReadingColumn from '../components/ReadingColumn';
 import { COLORS, SPACE } from '../constants/tokens';
-import {
-  buyPro,
-  closeUpgrade,
-  openUpgrade,
-  restorePro,
-  useEntitlementStore,
-} from '../stores/entitlementStore';
+import { isSandboxCode } from '../services/billing/readCode';
+import { useEntitlementStore } from '../stores/entitlementStore';
 import { showToast } from '../stores/toastStore';
+import { buyPro, closeUpgrade, openUpgrade, useUpgradeStore } from '../stores/upgradeStore';
 
 const FEATURES = ['chords', 'shaping', 'voicings', 'designer', 'midi'];
 
 export default function UpgradeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { status, price, priceLoading, busy, notice } = useEntitlementStore();
-  const [code, setCode] = useState('');
+  const { status, purchaseCode, unfinished } = useEntitlementStore();
+  const { price, priceLoading, busy } = useUpgradeStore();
   const pro = status === 'pro';
+  const forSale = !pro && unfinished?.status !== 'paid';
+  const active = purchaseCode && isSandboxCode(purchaseCode) ? 'upgrade.sandbox' : 'upgrade.active';
 
   useEffect(() => {
     openUpgrade();
     return () => closeUpgrade();
   }, []);
 
-  // Pro may come by Buy, by Restore or by a late approval. A warning must first be read.
+  // Pro may come by Buy, by Restore, by a late approval or from asking the store.
   const wasFree = useRef(!pro);
   useEffect(() => {
     if (!pro) wasFree.current = true;
-    if (!pro || !wasFree.current || busy || notice === 'notSaved') return;
+    if (!pro || !wasFree.current || busy) return;
     wasFree.current = false;
-    showToast('upgrade.active');
+    showToast(active);
     if (navigation.isFocused()) navigation.goBack();
-  }, [pro, busy, notice, navigation]);
+  }, [pro, busy, active, navigation]);
 
-  const shownNotice = notice ?? (status === 'pending' ? 'pending' : null);
   return (
     <Page
       pushed
-      title={t('upgrade.title')}
+      title={forSale ? t('upgrade.title') : 'Pro'}
       action={<Button kind="quiet" label={t('common.close')} onPress={navigation.goBack} />}
     >
-      {shownNotice && <Banner message={t(`upgrade.notice.${shownNotice}`)} />}
+      <UpgradeNotice />
       <ReadingColumn>
         <View style={styles.block}>
           {FEATURES.map((feature) => (
@@ -64,31 +61,17 @@ export default function UpgradeScreen({ navigation }) {
           ))}
         </View>
         <View style={styles.price}>
-          {(busy || (priceLoading && !pro)) && (
+          {(busy || (priceLoading && forSale)) && (
             <ActivityIndicator aria-label={t('common.loading')} color={COLORS.teal} />
           )}
           <AppText size="large" color="gold" bold style={styles.centred}>
-            {pro ? t('upgrade.active') : price && t('upgrade.price', { price })}
+            {pro ? t(active) : forSale && price && t('upgrade.price', { price })}
           </AppText>
         </View>
-        {!pro && (
+        {forSale && (
           <Button kind="primary" label={t('upgrade.buy')} disabled={busy} onPress={buyPro} />
         )}
-        <View style={styles.block}>
-          <AppText size="caption" color="muted">
-            {t('upgrade.restoreHint')}
-          </AppText>
-          <Field
-            label={t('upgrade.code')}
-            placeholder={t('upgrade.code')}
-            invalid={notice === 'unknownCode'}
-            returnKeyType="go"
-            value={code}
-            onChangeText={setCode}
-            onSubmitEditing={() => restorePro(code)}
-          />
-          <Button label={t('upgrade.restore')} disabled={busy} onPress={() => restorePro(code)} />
-        </View>
+        <RestoreForm />
       </ReadingColumn>
     </Page>
   );

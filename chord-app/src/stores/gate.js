@@ -1,20 +1,21 @@
 import { create } from 'zustand';
 
 import { NEEDS_PRO } from '../constants/gating';
-import { useEntitlementStore } from './entitlementStore';
+import { hasPro, selectPro, useEntitlementStore } from './entitlementStore';
 
 /** Counts refusals. The navigator opens Upgrade on each new one. */
 export const useGateStore = create(() => ({ refusals: 0 }));
 
-const selectPro = (entitlement) => entitlement.status === 'pro';
+export const askForUpgrade = () =>
+  useGateStore.setState(({ refusals }) => ({ refusals: refusals + 1 }));
 
-export const hasPro = () => selectPro(useEntitlementStore.getState());
+export { hasPro };
 export const useIsPro = () => useEntitlementStore(selectPro);
 
 /** For store actions: true if the user may go ahead; otherwise asks for the Upgrade screen. */
 export function passGate(feature, value) {
   if (hasPro() || !NEEDS_PRO[feature](value)) return true;
-  useGateStore.setState(({ refusals }) => ({ refusals: refusals + 1 }));
+  askForUpgrade();
   return false;
 }
 

@@ -8,6 +8,14 @@ const PRODUCT = { id: 'pro', type: 'in-app', displayPrice: '5,49 €', platform:
 const storeError = (code) => Object.assign(new Error(code), { code });
 const emit = (event, payload) => fakeShop.listeners[event].forEach((listener) => listener(payload));
 
+// iOS passes on each transaction once in a connection, and never one that has been revoked.
+function announce(purchase) {
+  if (!fakeShop.connected) return;
+  if (APPLE && (purchase.revocationDateIOS || fakeShop.announced.has(purchase.id))) return;
+  fakeShop.announced.add(purchase.id);
+  emit('updated', purchase);
+}
+
 function makePurchase(purchaseState) {
   const id = String(2000000100 + fakeShop.purchases.length);
   return {
@@ -16,6 +24,7 @@ function makePurchase(purchaseState) {
     productId: PRODUCT.id,
     store: APPLE ? 'apple' : 'google',
     purchaseState,
+    ...(APPLE && { environmentIOS: fakeShop.sandbox ? 'Sandbox' : 'Production' }),
     // Apple's is a signed transaction with three certificates, far too large for secure storage.
     purchaseToken: APPLE ? `eyJ${'x'.repeat(4000)}.${id}.signature` : `${id}.AO-J1Oz_token`,
     transactionDate: 1735725600000,
@@ -35,6 +44,10 @@ export const fakeShop = {
       service: 'up',
       /** False for purchases that this phone learns of only by `restorePurchases`. */
       synced: true,
+      /** Whether the user goes through with the sign-in that `restorePurchases` asks for on iOS. */
+      signsIn: true,
+      /** True in TestFlight and App Review. */
+      sandbox: false,
       purchases: [],
       finished: [],
       calls: [],
@@ -46,6 +59,7 @@ export const fakeShop = {
   disconnect() {
     Object.assign(fakeShop, {
       connected: false,
+      announced: new Set(),
       listeners: { updated: new Set(), error: new Set() },
     });
   },
@@ -58,7 +72,7 @@ export const fakeShop = {
     return purchase;
   },
 
-  announce: (purchase) => emit('updated', purchase),
+  announce,
 };
 
 fakeShop.reset();
@@ -81,7 +95,11 @@ export async function initConnection(config) {
   if (fakeShop.service === 'silent') await new Promise(() => {});
   // A device that may not pay gets false from iOS, and an error from Android.
   if (fakeShop.service === 'down' && !APPLE) throw storeError('init-connection');
+  const isNew = !fakeShop.connected;
   fakeShop.connected = fakeShop.service === 'up';
+  // StoreKit replays what was never finished. Play does not.
+  const unfinished = fakeShop.purchases.filter(({ id }) => !fakeShop.finished.includes(id));
+  if (APPLE && isNew && fakeShop.synced) setTimeout(() => unfinished.forEach(announce));
   return fakeShop.connected;
 }
 
@@ -94,7 +112,7 @@ export async function fetchProducts(query) {
 const NO_RESULT = APPLE ? null : [];
 
 function succeed(purchase) {
-  if (fakeShop.routes.includes('listener')) emit('updated', purchase);
+  if (fakeShop.routes.includes('listener')) announce(purchase);
   if (!fakeShop.routes.includes('promise')) return NO_RESULT;
   return APPLE ? purchase : [purchase];
 }
@@ -116,7 +134,9 @@ export async function requestPurchase(order) {
   const sku = APPLE ? order.request.apple?.sku : order.request.google?.skus?.[0];
   if (!sku) throw storeError('empty-sku-list');
   if (sku !== PRODUCT.id) return fail('sku-not-found');
-  if (fakeShop.purchases.length > 0) return fail('already-owned');
+  // The App Store gives what is owned again for nothing, where Play refuses.
+  const [owned] = fakeShop.purchases;
+  if (owned) return APPLE ? succeed(owned) : fail('already-owned');
   if (fakeShop.sheet === 'wait') return NO_RESULT;
   if (fakeShop.sheet === 'defer') return defer();
   return fakeShop.sheet === 'pay' ? succeed(fakeShop.pay()) : fail(fakeShop.sheet);
@@ -129,6 +149,8 @@ export async function getAvailablePurchases(options) {
 
 export async function restorePurchases() {
   record('restorePurchases');
+  // The native module lets this error out unwrapped, so its code, user-cancelled, is lost.
+  if (APPLE && !fakeShop.signsIn) throw storeError('ERR_UNEXPECTED');
   fakeShop.synced = true;
 }
 

@@ -9,8 +9,10 @@ export const fakeKeychain = {
   items: new Map(),
   locked: false,
   full: false,
+  /** Android's keystore can no longer decrypt what is stored. Writing anew mends that. */
+  garbled: false,
   reset() {
-    Object.assign(fakeKeychain, { items: new Map(), locked: false, full: false });
+    Object.assign(fakeKeychain, { items: new Map(), locked: false, full: false, garbled: false });
   },
 };
 
@@ -25,6 +27,9 @@ function checkAccess(key) {
 
 export async function getItemAsync(key) {
   checkAccess(key);
+  if (fakeKeychain.garbled && fakeKeychain.items.has(key)) {
+    throw Object.assign(new Error('Could not decrypt the value'), { code: 'ERR_DECRYPT' });
+  }
   return fakeKeychain.items.get(key) ?? null;
 }
 
@@ -34,6 +39,7 @@ export async function setItemAsync(key, value) {
   if (fakeKeychain.full || Buffer.byteLength(value) > MAX_VALUE_BYTES) {
     throw keychainError('I/O error.');
   }
+  fakeKeychain.garbled = false;
   fakeKeychain.items.set(key, value);
 }
 

@@ -3,8 +3,8 @@
  *
  * - `publicKey`, which their entitlements are verified against;
  * - `getPrice()`, giving text that is ready to show;
- * - `buy()`, `restore(code)` and `resume()`, giving `{ entitlement, finish? }`. Call `finish`
- *   once the entitlement is saved. All three reject with a BillingError;
+ * - `buy()`, `restore(code)` and `resume()`, giving `{ entitlement, finish? }` with its signature
+ *   checked. Call `finish` once it is saved. All three reject with a BillingError;
  * - `onLatePurchase(listener)`, which is passed a promise of the same for a purchase that no call
  *   was waiting for.
  *

@@ -10,3 +10,6 @@ export function readCode(text) {
   if (code.length > MAX_CODE_LENGTH) throw new BillingError('unknownCode');
   return code;
 }
+
+/** True for a TestFlight or App Review purchase, which cost nothing. */
+export const isSandboxCode = (code) => code.startsWith('S1.');

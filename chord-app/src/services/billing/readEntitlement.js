@@ -15,6 +15,10 @@ const ENTITLEMENT = v.object({
 /** The entitlement in a stored record or a reply, or null unless the key's owner signed it. */
 export function readEntitlement(candidate, publicKey) {
   const { success, output } = v.safeParse(ENTITLEMENT, candidate);
-  // Loaded only now: the curve takes a phone some 100 ms to set up, and free users never need it.
+  // Loaded only now, since free users never need the curve.
   return success && require('./signer').default.verify(output, publicKey) ? output : null;
 }
+
+/** The purchase code in a damaged record's text, for the user to restore with. Else empty. */
+export const salvageCode = (text) =>
+  /"purchaseCode":"([\w.-]+)"/.exec(text)?.[1].slice(0, MAX_CODE_LENGTH) ?? '';

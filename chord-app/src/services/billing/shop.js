@@ -11,6 +11,7 @@ import {
 
 import BillingError from './BillingError';
 import { TIMEOUT_MS } from './limits';
+import { explain, explainSync, isAlreadyOwned, toBillingError } from './shopErrors';
 
 const PRODUCT_ID = 'pro';
 const ORDER = {
@@ -20,14 +21,6 @@ const ORDER = {
 
 // Apple's token is the signed transaction, for which the backend gives a short code.
 const CODE_PREFIXES = { apple: '', google: 'G1.' };
-const ALREADY_OWNED = ['already-owned', 'duplicate-purchase'];
-const NOTICES = {
-  'user-cancelled': 'cancelled',
-  'deferred-payment': 'pending',
-  pending: 'pending',
-  'network-error': 'offline',
-  'service-timeout': 'offline',
-};
 
 let listening = false;
 let openOrder = null;
@@ -36,13 +29,7 @@ let lateListener = null;
 const handled = new Set();
 
 const isPro = (purchase) => purchase?.productId === PRODUCT_ID;
-const eventOf = (purchase) =>
-  [purchase.id, purchase.purchaseState, purchase.revocationDateIOS].join();
-const noticeOf = (error) => error.notice ?? NOTICES[error.code] ?? 'storeError';
-
-function explain(cause) {
-  throw new BillingError(noticeOf(cause), { cause });
-}
+const eventOf = (purchase) => [purchase.id, purchase.purchaseState].join();
 
 /** For calls that show no sheet, and so have no reason to take long. */
 function inTime(call) {
@@ -55,7 +42,7 @@ function inTime(call) {
 async function toReceipt(purchase) {
   if (!purchase) throw new BillingError('nothingToRestore');
   handled.add(eventOf(purchase));
-  if (purchase.purchaseState === 'pending') throw new BillingError('pending');
+  if (purchase.purchaseState === 'pending') explain({ code: 'pending' });
   if (purchase.purchaseState !== 'purchased') throw new BillingError('storeError');
   return {
     code: CODE_PREFIXES[purchase.store] + purchase.purchaseToken,
@@ -76,7 +63,8 @@ async function connect() {
     purchaseErrorListener((error) => openOrder?.reject(error));
     listening = true;
   }
-  if (!(await initConnection())) throw new BillingError('storeError');
+  // iOS answers false where Screen Time or a device's manager forbids payments.
+  if (!(await initConnection())) throw new BillingError('notAllowed');
 }
 
 async function findOwned() {
@@ -109,12 +97,11 @@ async function findOrSync() {
   const owned = await findOwned();
   if (owned) return owned;
   // On iOS this asks for the account's password, so it is the last resort.
-  await restorePurchases();
+  await restorePurchases().catch(explainSync);
   return findOwned();
 }
 
-const restoreIfOwned = (error) =>
-  ALREADY_OWNED.includes(error.code) ? findOrSync() : Promise.reject(error);
+const restoreIfOwned = (error) => (isAlreadyOwned(error) ? findOrSync() : Promise.reject(error));
 
 /** The App Store or Google Play. Purchases come back as `{ code, finish }`. */
 const shop = {
@@ -125,7 +112,7 @@ const shop = {
       const [product] = await inTime(connect().then(() => fetchProducts(query)));
       return product?.displayPrice ?? null;
     } catch (error) {
-      return noticeOf(error) === 'offline' ? explain(error) : null;
+      return toBillingError(error).notice === 'offline' ? explain(error) : null;
     }
   },
 

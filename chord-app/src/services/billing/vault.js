@@ -1,41 +1,46 @@
 import * as v from 'valibot';
 
 import Billing from '.';
-import { readEntitlement } from './readEntitlement';
+import { readEntitlement, salvageCode } from './readEntitlement';
 import secureStorage from './secureStorage';
 
 const ENTITLEMENT_KEY = 'entitlement';
 // A key of its own, so that an unsigned note can never overwrite Pro.
 const UNFINISHED_KEY = 'unfinishedPurchase';
+// Android's word for an item that is there but cannot be decrypted.
+const UNDECRYPTABLE = 'ERR_DECRYPT';
 
-const UNFINISHED = v.object({ status: v.picklist(['started', 'pending']), sinceMs: v.number() });
+const JSON_TEXT = v.pipe(v.string(), v.parseJson());
+const UNFINISHED = v.pipe(
+  JSON_TEXT,
+  v.object({ status: v.picklist(['started', 'pending', 'paid']), sinceMs: v.number() })
+);
 
-// A locked phone or a damaged record reads as nothing for now, and is left as it is.
-const readJson = (key) =>
-  secureStorage
-    .read(key)
-    .then(JSON.parse)
-    .catch(() => null);
+const parse = (schema, text) => v.parse(v.fallback(schema, null), text);
 
-const succeeds = (write) =>
-  write.then(
+// A locked phone reads as nothing for now. No record is erased for being unreadable.
+const read = (key) =>
+  secureStorage.read(key).catch((error) => (error.code === UNDECRYPTABLE ? '' : null));
+
+const write = (key, value) =>
+  (value ? secureStorage.write(key, JSON.stringify(value)) : secureStorage.remove(key)).then(
     () => true,
     () => false
   );
 
-const writeJson = (key, value) => succeeds(secureStorage.write(key, JSON.stringify(value)));
-
 /** What the device keeps about Pro. Nothing here rejects: writes resolve to whether they worked. */
 const vault = {
-  loadEntitlement: async () => readEntitlement(await readJson(ENTITLEMENT_KEY), Billing.publicKey),
-  saveEntitlement: (entitlement) => writeJson(ENTITLEMENT_KEY, entitlement),
-
-  async loadUnfinished() {
-    const note = await readJson(UNFINISHED_KEY);
-    return v.is(UNFINISHED, note) ? note : null;
+  /** Gives `{ entitlement, damaged }`, of which at most one is not null. */
+  async loadEntitlement() {
+    const text = await read(ENTITLEMENT_KEY);
+    const entitlement = readEntitlement(parse(JSON_TEXT, text), Billing.publicKey);
+    const isDamaged = text !== null && !entitlement;
+    return { entitlement, damaged: isDamaged ? { purchaseCode: salvageCode(text) } : null };
   },
-  saveUnfinished: (status) => writeJson(UNFINISHED_KEY, { status, sinceMs: Date.now() }),
-  clearUnfinished: () => succeeds(secureStorage.remove(UNFINISHED_KEY)),
+  saveEntitlement: (entitlement) => write(ENTITLEMENT_KEY, entitlement),
+
+  loadUnfinished: async () => parse(UNFINISHED, await read(UNFINISHED_KEY)),
+  saveUnfinished: (note) => write(UNFINISHED_KEY, note),
 };
 
 export default vault;

@@ -4,6 +4,8 @@ import { generateKeyPairSync, sign } from 'node:crypto';
 const { publicKey, privateKey } = generateKeyPairSync('ed25519');
 const PRICE = { price: '4.99', currency: 'USD', productId: 'pro' };
 
+export const strangersKey = generateKeyPairSync('ed25519').privateKey;
+
 export const PUBLIC_KEY = Buffer.from(publicKey.export({ format: 'jwk' }).x, 'base64url').toString(
   'hex'
 );
@@ -17,8 +19,10 @@ export function signed(status, purchaseCode, key = privateKey) {
 }
 
 /** The code that the backend gives for one of the fake shop's purchases. */
-export const codeOf = ({ store, id, purchaseToken }) =>
-  store === 'apple' ? `A1.${id}.0123456789abcdef01234567` : `G1.${purchaseToken}`;
+export function codeOf({ store, id, purchaseToken, environmentIOS }) {
+  if (store !== 'apple') return `G1.${purchaseToken}`;
+  return `${environmentIOS === 'Sandbox' ? 'S' : 'A'}1.${id}.0123456789abcdef01234567`;
+}
 
 /**
  * The backend's two routes, behind an XMLHttpRequest so that axios itself runs. `fault` replaces
@@ -35,7 +39,7 @@ export function createFakeBackend(shop) {
         sent === codeOf(purchase) || (purchase.store === 'apple' && sent === purchase.purchaseToken)
     );
     if (!sale && !backend.soldElsewhere.has(sent)) return [404, { error: 'Code not recognised' }];
-    if (sale?.purchaseState === 'pending') return [503, { error: 'Not confirmed' }];
+    if (sale?.purchaseState === 'pending') return [503, { reason: 'pending' }];
     const code = sale ? codeOf(sale) : sent;
     return [200, signed(backend.refunded.has(code) ? 'free' : 'pro', code)];
   }

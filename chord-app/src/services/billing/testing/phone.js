@@ -14,7 +14,37 @@ export const settle = () => jest.advanceTimersByTimeAsync(100);
 /** Awaits a call under the fake clock. */
 export const finish = (call) => settle().then(() => call);
 
-export const setConnected = (isConnected) => NetInfo.refresh.mockResolvedValue({ isConnected });
+const connectionListeners = new Set();
+const appStateListeners = new Set();
+let connection;
+
+export function setConnected(isConnected) {
+  connection = { isConnected };
+  NetInfo.refresh.mockResolvedValue(connection);
+  for (const listener of connectionListeners) listener(connection);
+}
+
+/** The user leaves the app and comes back to it. */
+export async function returnToApp() {
+  for (const state of ['background', 'active']) {
+    for (const listener of appStateListeners) listener(state);
+  }
+  await settle();
+}
+
+function listenAfresh() {
+  connectionListeners.clear();
+  appStateListeners.clear();
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    connectionListeners.add(listener);
+    listener(connection);
+    return () => connectionListeners.delete(listener);
+  });
+  require('react-native').AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+}
 
 /** A phone with nothing on it, on a fake clock, whose next launch is of a release or not. */
 export function setUpPhone({ release }) {
@@ -44,4 +74,5 @@ export function killApp() {
   jest.doMock('expo-iap', () => iap);
   jest.doMock('expo-secure-store', () => secureStore);
   jest.doMock('@react-native-community/netinfo', () => NetInfo);
+  listenAfresh();
 }
