@@ -4,10 +4,13 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { COLORS, DIALOG_WIDTH, RADIUS, SPACE } from '../constants/tokens';
 import AppText from './AppText';
 import Button from './Button';
+import TapShield from './TapShield';
+import { useOverlay } from './useOverlay';
 
 /** Shown while it is mounted. It always offers Cancel; `action` is the button beside that. */
 export default function Dialog({ title, action, onClose, children }) {
   const { t } = useTranslation();
+  useOverlay(onClose);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -22,6 +25,7 @@ export default function Dialog({ title, action, onClose, children }) {
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,22 +1,25 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET } from '../constants/tokens';
+import { admitPress } from '../stores/tapShield';
 import { pressOnRelease } from '../utils/pressOnRelease';
 
 /** What every control is made of: large enough for a thumb, and dimmed when pressed or disabled. */
-export default function Tappable({ style, disabled, ...props }) {
+export default function Tappable({ style, disabled, onPress, ...props }) {
+  const press = (event) => admitPress(event) && onPress?.();
   const isPlainTap = !disabled && !props.onLongPress && !props.onPressIn;
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...(isPlainTap && pressOnRelease(props.onPress))}
+      {...(isPlainTap && pressOnRelease(press))}
       {...props}
     />
   );

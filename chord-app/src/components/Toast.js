@@ -4,12 +4,13 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, DIALOG_WIDTH, RADIUS, SPACE } from '../constants/tokens';
+import { shieldTap } from '../stores/tapShield';
 import { hideToast, useToastStore } from '../stores/toastStore';
 import AppText from './AppText';
 import Button from './Button';
 
-// High enough to leave the tab bar and the transport free.
-const CLEARANCE = 72;
+// High enough to leave the tab bar free, and the row of buttons or the transport above it.
+const CLEARANCE = 128;
 
 function Message({ toast }) {
   const { t } = useTranslation();
@@ -20,14 +21,15 @@ function Message({ toast }) {
   }, [message]);
 
   const act = () => {
+    shieldTap();
     hideToast(toast);
     toast.action.onPress();
   };
   return (
-    <View role="status" style={[styles.toast, !toast.action && styles.passive]}>
-      <AppText size="small" style={styles.message}>
-        {message}
-      </AppText>
+    <View role="status" style={styles.toast}>
+      <View style={styles.message}>
+        <AppText size="small">{message}</AppText>
+      </View>
       {toast.action && <Button kind="quiet" label={t(toast.action.label)} onPress={act} />}
     </View>
   );
@@ -63,7 +65,13 @@ const styles = StyleSheet.create({
     borderColor: COLORS.lilac,
     borderRadius: RADIUS.md,
     backgroundColor: COLORS.panel,
+    pointerEvents: 'box-none',
   },
-  passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm + SPACE.xs },
+  // Only the action takes a touch.
+  message: {
+    flex: 1,
+    pointerEvents: 'none',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm + SPACE.xs,
+  },
 });

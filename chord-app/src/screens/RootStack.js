@@ -7,10 +7,13 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import TapShield from '../components/TapShield';
 import { AFTER_LAUNCH_MS } from '../constants/limits';
 import { COLORS } from '../constants/tokens';
+import { followScreens } from '../services/backButton';
 import { useGateStore } from '../stores/gate';
 import { watchPurchases } from '../stores/purchases';
+import { shieldTap } from '../stores/tapShield';
 import ArticleScreen from './ArticleScreen';
 import BuilderScreen from './BuilderScreen';
 import { getDesigner, prefetchDesigner } from './designerLoader';
@@ -30,6 +33,9 @@ const THEME = {
   },
 };
 
+// Back leaves each pushed screen in turn, and then any other tab for the Builder.
+const depthOf = ({ index, routes: [tabs] }) => index + (tabs.state?.index > 0 ? 1 : 0);
+
 export default function RootStack() {
   const navigation = useNavigationContainerRef();
   useEffect(() => useGateStore.subscribe(() => navigation.navigate('Upgrade')), [navigation]);
@@ -38,8 +44,17 @@ export default function RootStack() {
     const timer = setTimeout(prefetchDesigner, AFTER_LAUNCH_MS);
     return () => clearTimeout(timer);
   }, []);
+  const onStateChange = (state) => {
+    shieldTap();
+    followScreens(depthOf(state), navigation.goBack);
+  };
   return (
-    <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      onStateChange={onStateChange}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
         <Stack.Screen name="Tabs" component={HomeTabs} />
         {/* Swiping back from the edge would fight with dragging the timeline and the keyboard. */}
@@ -62,6 +77,7 @@ export default function RootStack() {
           initialParams={{ article: 'credits' }}
         />
       </Stack.Navigator>
+      <TapShield />
     </NavigationContainer>
   );
 }

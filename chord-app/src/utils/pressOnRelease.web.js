@@ -9,6 +9,6 @@ export const pressOnRelease = (onPress) => ({
     // A touch that has become a scroll can no longer be cancelled.
     if (!event.cancelable || !isOver) return;
     event.preventDefault();
-    onPress();
+    onPress(event);
   },
 });
