@@ -1,4 +1,3 @@
-/* global beforeEach */
 import { fakeShop } from 'expo-iap';
 import { fakeKeychain } from 'expo-secure-store';
 
