@@ -87,14 +87,28 @@ export async function askStore() {
   await askOnce();
 }
 
+async function followUp() {
+  await retryEntitlementSave();
+  await rereadEntitlement();
+  if (unfinished() && openOrders === 0) await askStore();
+}
+
 /** Follows up what is unfinished or unsaved, now and at each return. Gives the way to stop. */
 export function watchPurchases() {
+  // The connection is watched only while a purchase waits on it.
+  let stopWaiting = null;
+  const waitWhile = (isWaiting) => {
+    stopWaiting?.();
+    stopWaiting = isWaiting ? connection.onReconnect(followUp) : null;
+  };
+  const stops = [
+    connection.onReturnToApp(followUp),
+    useEntitlementStore.subscribe((state) => waitWhile(state.unfinished)),
+    () => waitWhile(false),
+  ];
+  waitWhile(unfinished());
   if (unfinished()) askStore();
-  return connection.onReturn(async () => {
-    await retryEntitlementSave();
-    await rereadEntitlement();
-    if (unfinished() && openOrders === 0) await askStore();
-  });
+  return () => stops.forEach((stop) => stop());
 }
 
 async function order() {

@@ -15,7 +15,7 @@ const { getState, setState } = useUpgradeStore;
 
 // Counts closings of Upgrade, so that a slow reply leaves a later visit's spinner and notice alone.
 let visit = 0;
-let stopWatching = null;
+const stops = [];
 
 function forThisVisit() {
   const startedIn = visit;
@@ -47,20 +47,21 @@ async function refresh(show) {
 export async function openUpgrade() {
   const show = forThisVisit();
   show({ notice: null, visited: true });
-  stopWatching?.();
-  stopWatching = connection.onReturn(({ reconnected }) => {
-    const { busy, notice } = getState();
-    if (reconnected && notice === 'offline') show({ notice: null });
-    if (!busy) refresh(show);
-  });
+  const catchUp = () => getState().busy || refresh(show);
+  stops.push(
+    connection.onReturnToApp(catchUp),
+    connection.onReconnect(() => {
+      if (getState().notice === 'offline') show({ notice: null });
+      catchUp();
+    })
+  );
   await refresh(show);
 }
 
 /** Work in flight goes on, and a purchase still lands. Only its spinner and notice are dropped. */
 export function closeUpgrade() {
   visit += 1;
-  stopWatching?.();
-  stopWatching = null;
+  stops.splice(0).forEach((stop) => stop());
   setState(AT_REST);
 }
 

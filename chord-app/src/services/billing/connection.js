@@ -14,24 +14,20 @@ const connection = {
     if (isConnected === false) throw new BillingError('offline');
   },
 
-  /**
-   * Calls `listener({ reconnected })` whenever it is worth trying again: the connection is back, or
-   * the user is. Gives the way to stop.
-   */
-  onReturn(listener) {
+  // The two moments at which it is worth trying again. Each gives the way to stop listening.
+
+  onReconnect(listener) {
     let wasOffline = false;
-    const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    return NetInfo.addEventListener(({ isConnected }) => {
       const reconnected = wasOffline && isConnected;
       if (isConnected !== null) wasOffline = !isConnected;
-      if (reconnected) listener({ reconnected });
+      if (reconnected) listener();
     });
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener({ reconnected: false });
-    });
-    return () => {
-      stopNetInfo();
-      appState.remove();
-    };
+  },
+
+  onReturnToApp(listener) {
+    const changes = AppState.addEventListener('change', (now) => now === 'active' && listener());
+    return () => changes.remove();
   },
 };
 
