@@ -7,6 +7,7 @@ import {
   listOf,
   migrated,
   relaunch,
+  storedUnder,
   written,
 } from '../../testing/launchStores';
 
@@ -71,6 +72,16 @@ test.each([
     undefined,
     0.2,
   ]);
+});
+
+test('the list that a window writes has what it has heard of', async () => {
+  const id = one.createProgression();
+  await one.deleteProgression('waltz');
+  for (const key of [`steps:${id}`, 'steps:waltz']) await other.hear(key);
+  other.addChart(ID, 'A7');
+  await written();
+  const names = storedUnder(disk, 'progressions').progressions.map(({ name }) => name);
+  expect(names.sort()).toEqual(['Cadence', 'Progression 1']);
 });
 
 describe('a window that has heard nothing', () => {

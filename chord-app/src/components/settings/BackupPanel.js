@@ -35,7 +35,7 @@ export default function BackupPanel() {
         <BackupNote />
         <View role="status">
           {notices.map(({ message, values, failed }) => (
-            <AppText key={message} size="small" color={failed ? 'error' : 'teal'}>
+            <AppText key={message} testID={message} size="small" color={failed ? 'error' : 'teal'}>
               {t(message, values)}
             </AppText>
           ))}
@@ -52,4 +52,4 @@ export default function BackupPanel() {
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ column: { gap: SPACE.sm } });

@@ -103,6 +103,14 @@ describe('format 1', () => {
     expect(listOf(await relaunch(disk)).sort()).toEqual(['cadence: 3', 'waltz: 4']);
   });
 
+  test('a name that is no text damages only its own progression', async () => {
+    const odd = withValueAt(VERSION_1, ['steps:cadence', 'progression', 'name'], { toString: 1 });
+    expect(listOf(await launchStores(createDisk(asStored(odd))))).toEqual([
+      'Cadence: damaged',
+      'ワルツ ♯1 🎹: 4',
+    ]);
+  });
+
   test('a name that shows as nothing becomes one that shows', async () => {
     const blank = withValueAt(VERSION_1, ['steps:cadence', 'progression', 'name'], '\u200b');
     const app = await launchStores(createDisk(asStored({ ...blank, settings: { version: 1 } })));

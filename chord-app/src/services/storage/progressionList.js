@@ -21,10 +21,12 @@ async function writeList() {
   if (isWritable) await AsyncStorage.setItem(LIST_KEY, encode({ progressions })).catch(() => {});
 }
 
-/** Notes what storage now holds for a progression: its summary, or null for nothing. */
-export function noteStored(id, summary) {
-  if (summary) listed.set(id, summary);
-  else listed.delete(id);
+/** Notes what storage holds for a progression: its summary, or null for nothing. */
+export const noteRead = (id, summary) => (summary ? listed.set(id, summary) : listed.delete(id));
+
+/** The same after a write, which the list's own key then follows. */
+export function noteWritten(id, summary) {
+  noteRead(id, summary);
   if (!isDue) inTurn(writeList);
   isDue = true;
 }

@@ -29,9 +29,10 @@ const areSteps = (steps) => !steps.includes(null) && haveOwnIds(steps);
 const MIGRATIONS = {
   // Format 1 took names that show as nothing. It has no led notes, so reading leads it.
   1: ({ progression, steps }) => ({
-    progression: looksBlank(String(progression?.name))
-      ? { ...progression, name: i18n.t('progressions.defaultName') }
-      : progression,
+    progression:
+      typeof progression?.name === 'string' && looksBlank(progression.name)
+        ? { ...progression, name: i18n.t('progressions.defaultName') }
+        : progression,
     steps,
   }),
 };

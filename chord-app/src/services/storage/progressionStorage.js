@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { keyOf, readKey, replaceText } from './disk';
 import { encode, FORMAT_VERSION } from './format';
 import { inTurn, isWaiting, send } from './outbox';
-import { noteStored, readList, unreadableSummary } from './progressionList';
+import { noteRead, noteWritten, readList, unreadableSummary } from './progressionList';
 import { readRecord, summaryOf, toStored } from './progressionRecord';
 
 // One key holds a whole progression, so a single write saves it or leaves it as it was.
@@ -17,7 +17,7 @@ async function write(record) {
   const text = encode(toStored(record));
   if (!(await replaceText(keyOf(id), known.get(id) ?? null, text))) return false;
   known.set(id, text);
-  noteStored(id, summaryOf(record));
+  noteWritten(id, summaryOf(record));
   return true;
 }
 
@@ -27,12 +27,17 @@ async function read(id, reach) {
   if (isWaiting(keyOf(id))) return { waiting: true };
   const { text, stored, problem = 'damaged' } = await readKey(keyOf(id));
   known.set(id, text);
-  if (text === null) return {};
+  if (text === null) {
+    noteRead(id, null);
+    return {};
+  }
   const record = stored && readRecord(stored, reach);
   if (record?.progression.id !== id) return { summary: unreadableSummary(id, problem) };
-  // This fixes the notes that it was just led to. If it fails, the older record is still whole.
+  const summary = summaryOf(record);
+  noteRead(id, summary);
+  // This keeps the notes that it was just led to. If it fails, the older record is still whole.
   if (stored.version < FORMAT_VERSION) await tryToWrite(record);
-  return { record, summary: summaryOf(record) };
+  return { record, summary };
 }
 
 export default {
@@ -63,6 +68,6 @@ export default {
     send(keyOf(id), async () => {
       await AsyncStorage.removeItem(keyOf(id));
       known.delete(id);
-      noteStored(id, null);
+      noteWritten(id, null);
     }),
 };
