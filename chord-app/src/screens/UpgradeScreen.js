@@ -19,7 +19,7 @@ const FEATURES = ['chords', 'shaping', 'voicings', 'designer', 'midi'];
 
 export default function UpgradeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { status, purchaseCode, unfinished } = useEntitlementStore();
+  const { status, purchaseCode, unfinished, damaged } = useEntitlementStore();
   const { price, priceLoading, busy } = useUpgradeStore();
   const pro = status === 'pro';
   const forSale = !pro && unfinished?.status !== 'paid';
@@ -65,11 +65,18 @@ export default function UpgradeScreen({ navigation }) {
             <ActivityIndicator aria-label={t('common.loading')} color={COLORS.teal} />
           )}
           <AppText size="large" color="gold" bold style={styles.centred}>
-            {pro ? t(active) : forSale && price && t('upgrade.price', { price })}
+            {forSale
+              ? price && t('upgrade.price', { price })
+              : t(pro ? active : 'upgrade.status.pending')}
           </AppText>
         </View>
         {forSale && (
-          <Button kind="primary" label={t('upgrade.buy')} disabled={busy} onPress={buyPro} />
+          <Button
+            kind={damaged ? 'plain' : 'primary'}
+            label={t('upgrade.buy')}
+            disabled={busy}
+            onPress={buyPro}
+          />
         )}
         <RestoreForm />
       </ReadingColumn>

@@ -168,6 +168,16 @@ describe('a paying user', () => {
     expect([await launch(), backend.requests]).toEqual(['pro', []]);
   });
 
+  test('hears of a delayed payment made straight after a refund', async () => {
+    backend.refunded.add(CODE);
+    await finish(app.openUpgrade());
+    fakeShop.sheet = 'defer';
+    await finish(app.buyPro());
+    fakeShop.announce(fakeShop.pay());
+    await settle();
+    expect(state().status).toBe('pro');
+  });
+
   test('loses Pro on opening Upgrade after a refund, and can buy it again', async () => {
     backend.refunded.add(CODE);
     await finish(app.openUpgrade());

@@ -113,6 +113,7 @@ export function watchPurchases() {
 
 async function order() {
   const firstTry = !unfinished();
+  Billing.onLatePurchase(settleLatePurchase);
   openOrders += 1;
   try {
     await noteStarted();

@@ -14,8 +14,8 @@ import Field from '../Field';
 export default function RestoreForm() {
   const { t } = useTranslation();
   const { busy, notice } = useUpgradeStore();
-  const salvaged = useEntitlementStore((state) => state.damaged?.purchaseCode);
-  const [code, setCode] = useState(salvaged ?? '');
+  const damaged = useEntitlementStore((state) => state.damaged);
+  const [code, setCode] = useState(damaged?.purchaseCode ?? '');
   const restore = () => restorePro(offersCodes() ? code : '');
   return (
     <View style={styles.form}>
@@ -35,7 +35,12 @@ export default function RestoreForm() {
           />
         </>
       )}
-      <Button label={t('upgrade.restore')} disabled={busy} onPress={restore} />
+      <Button
+        kind={damaged ? 'primary' : 'plain'}
+        label={t('upgrade.restore')}
+        disabled={busy}
+        onPress={restore}
+      />
     </View>
   );
 }
