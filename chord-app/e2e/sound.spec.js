@@ -73,6 +73,40 @@ test('an edit is heard by the next step, without a restart', async ({ app, page 
   expect([third(first), third(second)]).toEqual([[64], [63]]);
 });
 
+test('a metronome turned down to nothing never clicks', async ({ app, page }) => {
+  await app.open({ pro: true, songs: [{ chart: 'C', countIn: true, tempo: 60 }] });
+  // Chromium puts the fader to sleep only once it has had something to play.
+  await app.openSong();
+  await clearRecording(page);
+  await app.button('Play progression').tap();
+  await waitForRecording(page, 0.5);
+  await app.button('Back').tap();
+  await app.tab('Settings');
+  const down = app.button(`Decrease: ${app.words.settings.metronomeVolume}`);
+  while (!(await app.text('0%').isVisible())) await down.tap();
+  await app.openSong();
+  await clearRecording(page);
+  await app.button('Play progression').tap();
+  await waitForRecording(page, 2);
+  expect(loudnessDb(excerpt(await readRecording(page), 0, 2))).toBeLessThan(-100);
+});
+
+test('the screen is kept on while a progression plays', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.holds = 0;
+    navigator.wakeLock.request = async () => {
+      window.holds++;
+      return { release: () => window.holds-- };
+    };
+  });
+  await app.open({ pro: true, songs: [{ chart: 'C F', loop: true }] });
+  await app.openSong();
+  await app.button('Play progression').tap();
+  await expect.poll(() => page.evaluate('holds')).toBe(1);
+  await app.button('Stop').tap();
+  await expect.poll(() => page.evaluate('holds')).toBe(0);
+});
+
 test('leaving the Designer stops the sound', async ({ app, page }) => {
   await app.open({ pro: true, songs: [{ chart: 'C F', loop: true, style: 'up' }] });
   await app.openSong();

@@ -16,7 +16,8 @@ export const usePlaybackStore = create(() => ({ ...STOPPED, soundAvailable: true
 
 const { getState, setState } = usePlaybackStore;
 
-export const { dampKey, playChord, playKey, prepareChord, stop: stopSound } = SoundService;
+export const { dampKey, playChord, playKey, stop: stopSound } = SoundService;
+export const { prepareChord, prepareChords, prepareKeys } = SoundService;
 
 function songOf(piece) {
   const voiced = voicedSteps(piece);

@@ -16,10 +16,17 @@ class Param {
     this.changes.push({ atSec, valueAt: (sec) => from + (value - from) * share(sec) });
   }
 
-  setTargetAtTime(value, atSec, constantSec) {
-    const from = this.valueAt(atSec);
-    const valueAt = (sec) => value + (from - value) * Math.exp((atSec - sec) / constantSec);
-    this.changes.push({ atSec, valueAt });
+  // Chromium runs this curve only while sound passes, so in silence it waits for the next sound.
+  setTargetAtTime(value, calledSec, constantSec) {
+    const from = this.valueAt(calledSec);
+    const { sources } = fakeWebAudio.context;
+    const firstSoundSec = () => {
+      const later = sources.filter((source) => source.endSec > calledSec);
+      return Math.max(calledSec, Math.min(...later.map((source) => source.startSec)));
+    };
+    const valueAt = (sec) =>
+      value + (from - value) * Math.exp((firstSoundSec() - sec) / constantSec);
+    this.changes.push({ atSec: calledSec, valueAt });
   }
 
   valueAt(sec) {

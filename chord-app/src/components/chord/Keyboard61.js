@@ -1,10 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PIANO_COLORS, RADIUS, SPACE } from '../../constants/tokens';
 import { HIGHEST_NOTE, LOWEST_NOTE, noteDegrees, pitchName, shortName } from '../../engine';
 import { useLocks } from '../../stores/gate';
+import { prepareKeys } from '../../stores/playbackStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { useScreenShape } from '../../utils/useScreenShape';
 import { useStableCallback } from '../../utils/useStableCallback';
@@ -45,6 +48,7 @@ export default function Keyboard61({ chord, voicing, range, compact, markedNote,
     strikeKey(note);
     onKey?.(note);
   });
+  useFocusEffect(useCallback(() => prepareKeys(lit), [lit]));
 
   return (
     <View

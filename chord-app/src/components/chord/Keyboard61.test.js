@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
@@ -19,6 +20,7 @@ const chord = parseChord('C7');
 const voicing = homeVoicing(chord);
 const onKey = jest.fn();
 
+const show = (keyboard) => render(keyboard, { wrapper: NavigationContainer });
 const drawn = (id) => screen.queryAllByTestId(id, HIDDEN);
 const textsOf = (id) => drawn(id).map(({ props }) => props.children.replaceAll('\n', ''));
 const notesOf = (mock) => mock.mock.calls.flat();
@@ -41,7 +43,7 @@ beforeEach(async () => {
 });
 
 describe('fingers', () => {
-  beforeEach(() => render(<Keyboard61 chord={chord} voicing={voicing} onKey={onKey} />));
+  beforeEach(() => show(<Keyboard61 chord={chord} voicing={voicing} onKey={onKey} />));
 
   test('five sound as they land, and each is a tap as it lifts', () => {
     const notes = [60, 63, 65, 66, 71];
@@ -80,7 +82,7 @@ describe('fingers', () => {
 });
 
 test('a screen reader reaches all 61 keys, and can play and choose one', () => {
-  render(<Keyboard61 chord={chord} voicing={voicing} markedNote={64} onKey={onKey} />);
+  show(<Keyboard61 chord={chord} voicing={voicing} markedNote={64} onKey={onKey} />);
   expect(screen.getAllByRole('button')).toHaveLength(61);
   fireEvent(screen.getByLabelText('E4, chord tone, right hand, selected'), 'accessibilityTap');
   fireEvent(screen.getByLabelText('C2'), 'accessibilityAction');
@@ -91,7 +93,7 @@ test('a screen reader reaches all 61 keys, and can play and choose one', () => {
 });
 
 test('degrees and hands need Pro, and degrees never stand among letters', async () => {
-  render(<Keyboard61 chord={chord} voicing={voicing} />);
+  show(<Keyboard61 chord={chord} voicing={voicing} />);
   const shown = () => [textsOf(/^label-/), drawn('letters').length, drawn(/-hand$/).length];
   expect(shown()).toEqual([['R', '3', '5', '♭7'], 0, 1]);
   await act(revokePro);
@@ -99,15 +101,20 @@ test('degrees and hands need Pro, and degrees never stand among letters', async 
   expect(screen.queryAllByLabelText(/hand/)).toEqual([]);
 });
 
+test('the lit keys are made ready to sound', () => {
+  show(<Keyboard61 chord={chord} voicing={voicing} />);
+  expect(SoundService.prepareKeys).toHaveBeenLastCalledWith([60, 64, 67, 70]);
+});
+
 test('with labels off, only the C markers stay', () => {
   useSettingsStore.setState({ showKeyLabels: false });
-  render(<Keyboard61 chord={chord} voicing={voicing} />);
+  show(<Keyboard61 chord={chord} voicing={voicing} />);
   expect(drawn(/^label-|letters/)).toEqual([]);
   expect(textsOf('octave-mark')).toEqual(['C2', 'C3', 'C4', 'C5', 'C6', 'C7']);
 });
 
 test('it draws with nothing, and with notes in one hand that have no chord or bass', () => {
-  render(<Keyboard61 />);
+  show(<Keyboard61 />);
   expect([drawn(/-lit$/).length, drawn('letters').length]).toEqual([0, 1]);
   const notes = [52, 58];
   screen.rerender(
@@ -122,6 +129,6 @@ test('it draws with nothing, and with notes in one hand that have no chord or ba
 });
 
 test('it keeps its direction in a right-to-left layout', () => {
-  render(<Keyboard61 />);
+  show(<Keyboard61 />);
   expect(screen.getByLabelText('Keyboard')).toHaveStyle({ direction: 'ltr' });
 });

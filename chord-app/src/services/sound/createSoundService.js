@@ -1,13 +1,14 @@
 import { AppState } from 'react-native';
 
-import { createTransport } from './transport';
+import { createKeyLevels } from './keyLevels';
+import { createPlayback } from './playback';
 
 // Long enough to sit out a run of taps on the Builder, and the last chord's fade.
 const PREPARE_DELAY_MS = 120;
 
 /**
  * All that the platforms share. `openOutput` resolves, once the samples are in, to the rest:
- * `{ setVolumes, prepareChord, playChord, playKey, dampKey, silence, openTrack }`.
+ * `{ setVolumes, prepare, playChord, playKey, dampKey, silence, openTrack }`.
  */
 export function createSoundService({ openOutput, clock: bareClock }) {
   let onAvailability;
@@ -18,11 +19,14 @@ export function createSoundService({ openOutput, clock: bareClock }) {
   // The latest request of each kind that came before the output was open.
   const waiting = new Map();
   let playback = null;
+  const likely = { chord: null, litKeys: [], rows: [] };
   let cancelPrepare;
+  const levelOfKey = createKeyLevels(bareClock);
 
   function report(available) {
     if (available === isAvailable) return;
     isAvailable = available;
+    prepareSoon();
     onAvailability?.(available);
   }
 
@@ -55,6 +59,7 @@ export function createSoundService({ openOutput, clock: bareClock }) {
       output.setVolumes(volumes);
       waiting.forEach((action) => action());
       waiting.clear();
+      prepareSoon();
     } catch (error) {
       fail(error);
     }
@@ -68,19 +73,16 @@ export function createSoundService({ openOutput, clock: bareClock }) {
   }
 
   function endPlayback() {
+    if (!playback) return;
     const ended = playback;
     playback = null;
     waiting.delete('song');
-    try {
-      ended?.transport?.stop();
-    } finally {
-      ended?.onEnd?.();
-    }
+    prepareSoon();
+    ended.end();
   }
 
   function stop() {
     waiting.clear();
-    cancelPrepare?.();
     try {
       output?.silence();
     } finally {
@@ -89,23 +91,17 @@ export function createSoundService({ openOutput, clock: bareClock }) {
   }
 
   function beginPlayback() {
-    const { song, fromStepId, onPosition } = playback;
     output.silence();
-    playback.transport = createTransport({
-      song,
-      fromStepId,
-      track: output.openTrack({ onInterrupt: endPlayback }),
-      clock,
-      onPosition: (position) => onPosition?.(position),
-      onFinish: endPlayback,
-    });
-    playback.transport.start();
+    const track = output.openTrack({ onInterrupt: endPlayback });
+    playback.begin({ track, clock, onFinish: endPlayback });
   }
 
-  function prepareChord(notes) {
+  // Nothing is made ahead while a song needs the time, or while it would only fail again.
+  function prepareSoon(hints) {
+    Object.assign(likely, hints);
     cancelPrepare?.();
     cancelPrepare = clock.after(PREPARE_DELAY_MS, () =>
-      whenOpen('prepare', () => output.prepareChord(notes))
+      output?.prepare(isAvailable && !playback ? { ...likely } : null)
     );
   }
 
@@ -121,19 +117,23 @@ export function createSoundService({ openOutput, clock: bareClock }) {
     setVolumes(levels) {
       volumes = { ...volumes, ...levels };
       output?.setVolumes(volumes);
-      playback?.transport?.remix();
+      playback?.remix();
     },
 
-    /** A hint that this chord may be played soon. */
-    prepareChord,
+    /** Hints of what may be tapped soon: the current chord, its keys, and the chords of a list. */
+    prepareChord: (chord) => prepareSoon({ chord }),
+    prepareKeys: (litKeys) => prepareSoon({ litKeys }),
+    prepareChords: (rows) => prepareSoon({ rows }),
 
     playChord(notes) {
-      waiting.delete('prepare');
-      prepareChord(notes);
       whenOpen('chord', () => output.playChord(notes));
+      prepareSoon({ chord: notes });
     },
 
-    playKey: (note) => whenOpen(`key ${note}`, () => output.playKey(note)),
+    playKey(note) {
+      whenOpen(`key ${note}`, () => output.playKey(note, levelOfKey(note)));
+      prepareSoon();
+    },
 
     /** Takes back a key that turned out to be the start of a swipe. */
     dampKey(note) {
@@ -142,19 +142,18 @@ export function createSoundService({ openOutput, clock: bareClock }) {
     },
 
     /** Plays `{ progression, steps, voicings }`. A song already playing ends first. */
-    play(song, { fromStepId, onPosition, onEnd } = {}) {
+    play(song, options = {}) {
       endPlayback();
-      playback = { song, fromStepId, onPosition, onEnd };
+      playback = createPlayback(song, options);
+      prepareSoon();
       if (song.steps.length === 0) endPlayback();
       else whenOpen('song', beginPlayback);
     },
 
     /** Goes on with an edited song from the next step. */
     update(song) {
-      if (!playback) return;
-      playback.song = song;
       if (song.steps.length === 0) endPlayback();
-      else playback.transport?.update(song);
+      else playback?.update(song);
     },
 
     stop,

@@ -1,16 +1,14 @@
-import { createInstruments } from './mix/instruments';
-import { mix } from './mix/mixer';
+import { createInstruments, POLYPHONY } from './mix/instruments';
+import { finish, mix, mixInSlices } from './mix/mixer';
 import { SAMPLE_RATE, toFrames } from './mix/wav';
 import { loadSamples } from './samples';
-import { createChannel, soonestFrame } from './web/channel';
+import { createChannel, glide, soonestFrame } from './web/channel';
 import { openTrack } from './web/track';
 
 // Browsers differ in which of these may unlock sound.
 const GESTURES = ['pointerdown', 'pointerup', 'touchend', 'keydown'];
-const POLYPHONY = { chord: 1, key: 8 };
 const HEAD_FRAMES = toFrames(0.5);
 const WARM_UP_CHORD = [55, 60, 62, 64, 67];
-const VOLUME_GLIDE_SEC = 0.01;
 
 async function readAsset({ uri }) {
   const response = await fetch(uri);
@@ -41,50 +39,64 @@ export async function openOutput({ clock, onSound, onFailure }) {
 
   const faders = { piano: context.createGain(), metronome: context.createGain() };
   Object.values(faders).forEach((fader) => fader.connect(context.destination));
-  let hasVolumes = false;
+  let volumes = null;
   const ringing = { chord: [], key: [] };
-  const voicesOf = (notes) => instruments.piano(notes.map((note) => ({ note })));
+  const voicesOf = (notes, volume) =>
+    instruments.piano(
+      notes.map((note) => ({ note })),
+      volume
+    );
 
-  const mixHead = (notes) => ({ key: `${notes}`, pcm: mix(voicesOf(notes), 0, HEAD_FRAMES) });
+  const mixHead = (notes) => ({
+    key: `${notes}`,
+    ...finish(mixInSlices(voicesOf(notes), { toFrame: HEAD_FRAMES })),
+  });
   // This first mix also has the browser compile the mixer's loops.
   let prepared = mixHead(WARM_UP_CHORD);
   const headOf = (notes) => (prepared.key === `${notes}` ? prepared : mixHead(notes));
 
-  // Only the head is mixed before the sound starts. The rest joins it a moment later.
-  function strike(kind, notes) {
-    const voices = voicesOf(notes);
-    const channel = createChannel(faders.piano);
-    const startHead = channel.cue(headOf(notes).pcm);
-    const startFrame = soonestFrame(context);
-    startHead(startFrame);
-    const cancelRest = clock.after(0, () =>
-      channel.cue(mix(voices, HEAD_FRAMES))(startFrame + HEAD_FRAMES)
-    );
-    const fadeOut = () => {
+  function release(kind, isEnding) {
+    const ending = ringing[kind].filter(isEnding);
+    ringing[kind] = ringing[kind].filter((voice) => !ending.includes(voice));
+    ending.forEach(({ channel, cancelRest }) => {
       cancelRest();
       channel.fadeOut();
-    };
-    if (ringing[kind].push({ notes, fadeOut }) > POLYPHONY[kind]) ringing[kind].shift().fadeOut();
+    });
+  }
+
+  // Only the head is mixed before the sound starts. The rest joins it a moment later.
+  function strike(kind, notes, level = 1) {
+    const { key, pcm, factor } = headOf(notes);
+    const channel = createChannel(faders.piano, level);
+    const startHead = channel.cue(pcm);
+    const startFrame = soonestFrame(context);
+    startHead(startFrame);
+    const cancelRest = clock.after(0, () => {
+      const rest = mix(voicesOf(notes, factor), { fromFrame: HEAD_FRAMES });
+      channel.cue(rest)(startFrame + HEAD_FRAMES);
+    });
+    release(kind, (voice) => voice.key === key);
+    ringing[kind].push({ key, channel, cancelRest });
+    release(kind, (_, index, all) => index < all.length - POLYPHONY[kind]);
+    ringing[kind].forEach((voice) => voice.channel.lowerTo(level));
     wake();
   }
 
   return {
-    setVolumes(volumes) {
-      for (const [name, { gain }] of Object.entries(faders)) {
-        if (hasVolumes) gain.setTargetAtTime(volumes[name], context.currentTime, VOLUME_GLIDE_SEC);
-        else gain.value = volumes[name];
+    setVolumes(levels) {
+      for (const [name, fader] of Object.entries(faders)) {
+        if (volumes) glide(fader, volumes[name], levels[name]);
+        else fader.gain.value = levels[name];
       }
-      hasVolumes = true;
+      volumes = levels;
     },
-    prepareChord: (notes) => (prepared = headOf(notes)),
+    prepare(likely) {
+      if (likely?.chord) prepared = headOf(likely.chord);
+    },
     playChord: (notes) => strike('chord', notes),
-    playKey: (note) => strike('key', [note]),
-    dampKey: (note) => ringing.key.findLast(({ notes }) => notes[0] === note)?.fadeOut(),
-    silence() {
-      Object.values(ringing).forEach((fades) =>
-        fades.splice(0).forEach(({ fadeOut }) => fadeOut())
-      );
-    },
+    playKey: (note, level) => strike('key', [note], level),
+    dampKey: (note) => release('key', ({ key }) => key === `${note}`),
+    silence: () => Object.keys(ringing).forEach((kind) => release(kind, () => true)),
     openTrack() {
       wake();
       return openTrack({ context, faders, instruments });

@@ -10,7 +10,8 @@ const isSame = (a, b) =>
  *   heardSec()       the audio clock, from 0 at the song's start
  *   settledSec()     the time before which nothing can be changed any more
  *   aheadSec()       `{ needed, wanted }`: how far past the clock it should be supplied
- *   feed(passages)   takes the next passages; called on every tick, mostly with none
+ *   feed(passages, isComplete)
+ *                    takes the next passages; called on every tick, mostly with none
  *   cutAt(sec)       forgets the passages from that one on
  */
 export function createTransport({ song, fromStepId, track, clock, onPosition, onFinish }) {
@@ -25,11 +26,11 @@ export function createTransport({ song, fromStepId, track, clock, onPosition, on
 
   const lastPlanned = () => planned[planned.length - 1];
 
-  // Passages that the edit leaves alone stay queued: on a phone, every cut costs a seam.
+  // Passages that the edit leaves alone stay queued, and are not mixed again.
   function takeEdits() {
     if (editedSong) score = layOut(editedSong);
     const settledSec = track.settledSec();
-    const open = planned.filter((passage, index) => index > 0 && passage.startSec > settledSec);
+    const open = planned.filter((passage, index) => index > 0 && passage.startSec >= settledSec);
     planned = planned.slice(0, planned.length - open.length);
     for (const old of open) {
       const fresh = passageAfter(lastPlanned(), score);
@@ -51,11 +52,11 @@ export function createTransport({ song, fromStepId, track, clock, onPosition, on
     while (planned.length === 0 || isShort()) {
       const passage =
         planned.length > 0 ? passageAfter(lastPlanned(), score) : firstPassage(score, fromStepId);
-      if (!passage) break;
+      if (!passage) return track.feed(added, true);
       planned.push(passage);
       added.push(passage);
     }
-    track.feed(added);
+    track.feed(added, false);
   }
 
   function followClock() {

@@ -10,32 +10,40 @@ const RELEASE = Float32Array.from(
   { length: RELEASE_FRAMES },
   (_, frame) => Math.cos((Math.PI * (frame + 1)) / (2 * RELEASE_FRAMES)) ** 2
 );
-const BLOCK_FRAMES = 8192;
+const BLOCK_FRAMES = 4096;
 const SILENCE = new Int16Array(BLOCK_FRAMES);
-const sum = new Float32Array(BLOCK_FRAMES);
+// Frames times voices: about 3 ms of work without a JIT.
+const SLICE_SIZE = 24576;
+const FULL_SCALE = 32767;
+
+/** The peak to which a louder mix is turned down, unless told otherwise. It leaves room for a click. */
+export const PIANO_CEILING = 0.69;
 
 // Phones have no JIT, so a loop's own upkeep is most of its cost: one loop takes four voices.
-function addFour(offset, count, gain, a, b, c = SILENCE, d = SILENCE) {
-  const target = sum.subarray(offset);
+function addFour(target, count, gain, a, b, c = SILENCE, d = SILENCE) {
   for (let i = 0; i < count; i++) target[i] += (a[i] + b[i] + c[i] + d[i]) * gain;
 }
 
-function addOne(offset, count, gain, source) {
-  const target = sum.subarray(offset);
+function addOne(target, count, gain, source) {
   for (let i = 0; i < count; i++) target[i] += source[i] * gain;
 }
 
-function addReleasing(offset, count, gain, source, envelope) {
-  const target = sum.subarray(offset);
+function addReleasing(target, count, gain, source, envelope) {
   for (let i = 0; i < count; i++) target[i] += source[i] * envelope[i] * gain;
 }
 
-function clampInto(target, count) {
-  const source = sum;
-  for (let i = 0; i < count; i++) {
-    const value = source[i];
-    target[i] = value > 32767 ? 32767 : value < -32768 ? -32768 : value;
+function scale(block, factor) {
+  for (let i = 0, count = block.length; i < count; i++) block[i] *= factor;
+}
+
+function peakOf(block) {
+  let [low, high] = [0, 0];
+  for (let i = 0, count = block.length; i < count; i++) {
+    const value = block[i];
+    if (value > high) high = value;
+    else if (value < low) low = value;
   }
+  return Math.max(high, -low);
 }
 
 const lastFrame = (voice) => Math.min(voice.endFrame, voice.startFrame + voice.tone.frameCount);
@@ -44,7 +52,7 @@ const within = (voices, fromFrame, toFrame) =>
   voices.filter((voice) => voice.startFrame < toFrame && lastFrame(voice) > fromFrame);
 
 /** Adds a stretch in which no voice starts, ends or begins its release. */
-function addStretch(voices, fromFrame, toFrame, offset) {
+function addStretch(voices, fromFrame, toFrame, target) {
   const count = toFrame - fromFrame;
   const heldByGain = new Map();
   for (const voice of voices) {
@@ -53,12 +61,12 @@ function addStretch(voices, fromFrame, toFrame, offset) {
     if (fromFrame < releaseFrame(voice)) {
       heldByGain.set(gain, [...(heldByGain.get(gain) ?? []), source]);
     } else {
-      addReleasing(offset, count, gain, source, RELEASE.subarray(fromFrame - releaseFrame(voice)));
+      addReleasing(target, count, gain, source, RELEASE.subarray(fromFrame - releaseFrame(voice)));
     }
   }
   heldByGain.forEach((sources, gain) => {
-    while (sources.length > 1) addFour(offset, count, gain, ...sources.splice(0, 4));
-    if (sources.length === 1) addOne(offset, count, gain, sources[0]);
+    while (sources.length > 1) addFour(target, count, gain, ...sources.splice(0, 4));
+    if (sources.length === 1) addOne(target, count, gain, sources[0]);
   });
 }
 
@@ -67,26 +75,55 @@ function mixBlock(voices, fromFrame, toFrame, target) {
     .flatMap((voice) => [voice.startFrame, releaseFrame(voice), lastFrame(voice)])
     .filter((frame) => frame > fromFrame && frame < toFrame);
   const edges = [...new Set([fromFrame, ...changes, toFrame])].sort((a, b) => a - b);
-  sum.fill(0);
   edges.slice(1).forEach((end, index) => {
     const start = edges[index];
-    addStretch(within(voices, start, end), start, end, start - fromFrame);
+    addStretch(within(voices, start, end), start, end, target.subarray(start - fromFrame));
   });
-  const canClip = voices.reduce((total, { gain }) => total + gain, 0) > 1;
-  if (canClip) clampInto(target, toFrame - fromFrame);
-  else target.set(sum.subarray(0, toFrame - fromFrame));
 }
 
 /** The frame after which the voices are all silent. */
 const soundingFrames = (voices) => Math.max(0, ...voices.map(lastFrame));
 
-/** The voices summed as 16-bit PCM: all of their sound, or the frames from one to another. */
-export function mix(voices, fromFrame = 0, toFrame = soundingFrames(voices)) {
-  const pcm = new Int16Array(toFrame - fromFrame);
+/**
+ * Sums voices as 16-bit PCM: all of their sound, or the frames from one to another. If the sum peaks
+ * over `ceiling`, all of it is turned down by one `factor`. Yields between slices of the work, and
+ * returns `{ pcm, factor }`.
+ */
+export function* mixInSlices(voices, options = {}) {
+  const { fromFrame = 0, toFrame = soundingFrames(voices), ceiling = PIANO_CEILING } = options;
+  const sum = new Float32Array(Math.max(0, toFrame - fromFrame));
+  const blocks = [];
+  let peak = 0;
+  let work = 0;
   for (let start = fromFrame; start < toFrame; start += BLOCK_FRAMES) {
     const end = Math.min(start + BLOCK_FRAMES, toFrame);
     const sounding = within(voices, start, end);
-    if (sounding.length > 0) mixBlock(sounding, start, end, pcm.subarray(start - fromFrame));
+    const block = sum.subarray(start - fromFrame, end - fromFrame);
+    if (sounding.length === 0) continue;
+    mixBlock(sounding, start, end, block);
+    blocks.push(block);
+    const canPeak = sounding.reduce((total, { gain }) => total + gain, 0) > ceiling;
+    if (canPeak) peak = Math.max(peak, peakOf(block) / FULL_SCALE);
+    work += block.length * sounding.length;
+    if (work < SLICE_SIZE) continue;
+    work = 0;
+    yield;
   }
-  return pcm;
+  const factor = peak > ceiling ? ceiling / peak : 1;
+  for (const [index, block] of factor < 1 ? blocks.entries() : []) {
+    scale(block, factor);
+    if ((index * BLOCK_FRAMES) % SLICE_SIZE === 0) yield;
+  }
+  return { pcm: new Int16Array(sum), factor };
 }
+
+/** Runs the remaining slices of some work at once, and gives its result. */
+export function finish(slices) {
+  for (;;) {
+    const { done, value } = slices.next();
+    if (done) return value;
+  }
+}
+
+/** The same mix, made at once. */
+export const mix = (voices, options) => finish(mixInSlices(voices, options)).pcm;

@@ -22,7 +22,9 @@ export function encodeWav(pieces, frameCount) {
   const bytes = new Uint8Array(HEADER_BYTES + frameCount * 2);
   bytes.set(header(frameCount));
   const frames = new Int16Array(bytes.buffer, HEADER_BYTES);
-  pieces.forEach(({ pcm, startFrame }) => frames.set(pcm, startFrame));
+  pieces.forEach(({ pcm, startFrame }) =>
+    frames.set(pcm.subarray(0, frameCount - startFrame), startFrame)
+  );
   return bytes;
 }
 

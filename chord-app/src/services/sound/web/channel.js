@@ -3,14 +3,24 @@ import { SAMPLE_RATE, toFrames } from '../mix/wav';
 // The audio thread renders in bursts, and may take one more before it sees a new source.
 const START_MARGIN_SEC = 0.012;
 const FADE_SEC = 0.03;
+// Over before any sound that is started after it.
+const GLIDE_SEC = 0.008;
 
 /** The first frame at which a ready source is sure to start on time. */
 export const soonestFrame = (context) => toFrames(context.currentTime + START_MARGIN_SEC);
 
+/** Moves a gain node by the clock. `setTargetAtTime` would wait for sound, and let its start through. */
+export function glide({ gain, context }, from, to) {
+  gain.setValueAtTime(from, context.currentTime);
+  gain.linearRampToValueAtTime(to, context.currentTime + GLIDE_SEC);
+}
+
 /** Plays PCM into a fader at frames of the audio clock, and can fade all of it out. */
-export function createChannel(fader) {
+export function createChannel(fader, firstVolume = 1) {
   const { context } = fader;
   const level = context.createGain();
+  let volume = firstVolume;
+  level.gain.value = volume;
   level.connect(fader);
   const startFrames = new Map();
   let isClosed = false;
@@ -60,10 +70,16 @@ export function createChannel(fader) {
 
     cancelFrom,
 
+    lowerTo(lower) {
+      if (lower >= volume) return;
+      glide(level, volume, lower);
+      volume = lower;
+    },
+
     /** Ends the channel. */
     fadeOut() {
       const fromSec = soonestFrame(context) / SAMPLE_RATE;
-      level.gain.setValueAtTime(1, fromSec);
+      level.gain.setValueAtTime(volume, fromSec);
       level.gain.linearRampToValueAtTime(0, fromSec + FADE_SEC);
       cancelFrom(toFrames(fromSec));
       startFrames.forEach((_, source) => source.stop(fromSec + FADE_SEC));
