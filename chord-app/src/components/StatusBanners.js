@@ -4,6 +4,7 @@ import { usePlaybackStore } from '../stores/playbackStore';
 import { retrySave, useSaveStore } from '../stores/saveStore';
 import { replaceUnreadableSettings, useSettingsStore } from '../stores/settingsStore';
 import Banner from './Banner';
+import ProBanners from './ProBanners';
 
 /** The faults that matter on every screen: no sound, and changes that are not being saved. */
 export default function StatusBanners() {
@@ -28,6 +29,7 @@ export default function StatusBanners() {
           onAction={replaceUnreadableSettings}
         />
       )}
+      <ProBanners />
     </>
   );
 }

@@ -19,6 +19,7 @@ import {
   openPiece,
   useProgressionsStore,
 } from '../stores/progressionsStore';
+import { shieldTap } from '../stores/tapShield';
 import { useScreenShape } from '../utils/useScreenShape';
 import { useStableCallback } from '../utils/useStableCallback';
 import { useWhileFocused } from '../utils/useWhileFocused';
@@ -46,6 +47,7 @@ export default function ProgressionsScreen({ navigation }) {
       list.current?.scrollToOffset({ offset: 0, animated: false });
   };
   const act = useStableCallback((action, summary) => {
+    shieldTap();
     if (action === 'open') open(summary.id);
     else if (action === 'duplicate') duplicate(summary.id);
     else if (passGate('editProgressions')) setAsking({ Ask: DIALOGS[action], summary });

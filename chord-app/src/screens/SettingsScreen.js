@@ -6,11 +6,11 @@ import AppText from '../components/AppText';
 import ChipGroup from '../components/ChipGroup';
 import SpellingChips from '../components/chord/SpellingChips';
 import Page from '../components/Page';
+import PurchaseCode from '../components/pro/PurchaseCode';
 import ReadingColumn from '../components/ReadingColumn';
 import BackupPanel from '../components/settings/BackupPanel';
 import LinkRow from '../components/settings/LinkRow';
 import Panel from '../components/settings/Panel';
-import PurchaseCode from '../components/settings/PurchaseCode';
 import SliderRow from '../components/SliderRow';
 import SwitchRow from '../components/SwitchRow';
 import { LANGUAGES } from '../constants/languages';
@@ -24,7 +24,7 @@ import { changeSettings, useSettingsStore } from '../stores/settingsStore';
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const settings = useSettingsStore(useShallow(({ lastChord, lastVoicing, ...shown }) => shown));
-  const { status, purchaseCode } = useEntitlementStore();
+  const { status } = useEntitlementStore();
   const locked = useLocks();
   const setter = (field) => (value) => changeSettings({ [field]: value });
   const volumeRow = (field) => (
@@ -89,7 +89,7 @@ export default function SettingsScreen({ navigation }) {
             value={t(`upgrade.status.${status}`)}
             onPress={() => navigation.navigate('Upgrade')}
           />
-          {purchaseCode && <PurchaseCode code={purchaseCode} />}
+          <PurchaseCode />
         </Panel>
         <Panel title={t('settings.about')}>
           <LinkRow label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />

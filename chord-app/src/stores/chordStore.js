@@ -7,6 +7,7 @@ import { NEEDS_PRO } from '../constants/gating';
 import {
   DEFAULT_REACH,
   describeSteps,
+  editChord,
   exploreVoicings,
   familiesFor,
   homeVoicing,
@@ -59,7 +60,8 @@ export function useCurrentChord() {
 /** The remembered chord in another spelling, with all that only Pro shows of it. */
 function respelled(spelling) {
   const { lastChord, lastVoicing } = settings();
-  return { lastChord: { ...lastChord, spelling }, lastVoicing };
+  const { octaveShift } = lastChord;
+  return { lastChord: { ...editChord(lastChord, { spelling }), octaveShift }, lastVoicing };
 }
 
 /** Gives whether the chord was changed. */
@@ -67,9 +69,10 @@ export function changeChord(changes) {
   const { chord } = currentChord();
   const edited = tryEdit(chord, changes);
   if (!edited) return false;
+  const { lastChord, lastVoicing } = settings();
   if (!keepsVoicing(chord, edited)) changeSettings({ lastChord: edited, lastVoicing: null });
-  else if (chord !== settings().lastChord) changeSettings(respelled(edited.spelling));
-  else changeSettings({ lastChord: edited, lastVoicing: settings().lastVoicing });
+  else if (chord === lastChord) changeSettings({ lastChord: edited, lastVoicing });
+  else if ('spelling' in changes) changeSettings(respelled(edited.spelling));
   return true;
 }
 

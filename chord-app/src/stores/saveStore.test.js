@@ -119,6 +119,22 @@ describe('with storage full', () => {
     expect(await afterRelaunch(disk)).toContain('Cadence 2 100: Dm7 G7 Cmaj7');
   });
 
+  test.each([
+    ['Try again', () => app.retrySave()],
+    ['a delete', () => app.deleteProgression('waltz')],
+  ])('Pro that could not be saved is saved by %s too', async (_, retry) => {
+    const { fakeKeychain } = require('../../testing/fakes/expoSecureStore');
+    const { acceptVerdict, hasPro, loadEntitlement } = require('./entitlementStore');
+    fakeKeychain.full = true;
+    const verdict = require('../services/billing/localBilling').default.restore('TEST-1234');
+    await acceptVerdict(await verdict);
+    expect(fakeKeychain.items.size).toBe(0);
+    fakeKeychain.full = false;
+    await retry();
+    await loadEntitlement();
+    expect(hasPro()).toBe(true);
+  });
+
   test('a progression that is deleted before it could be saved ends the warning', async () => {
     await app.deleteProgression(app.createProgression());
     expect([app.useSaveStore.getState().failed, disk.records.size]).toEqual([false, 3]);

@@ -89,6 +89,12 @@ describe('the Builder', () => {
     expect(await afterRestart({ pro: false })).toMatchObject({ isPicked });
   });
 
+  test('respells a root that was typed with its own letter', () => {
+    app.typeChord(parseChord('Cb7'));
+    app.chooseDefaultSpelling('sharp');
+    expect(chordSymbol(app.currentChord().chord)).toBe('B7');
+  });
+
   test('remembers a Pro chord and its voicing through a change of spelling without Pro', () => {
     const [row] = exploreVoicings(parseChord('Ebm9'), { family: 'rootless' });
     app.pickVoicing(row, 'rootless');

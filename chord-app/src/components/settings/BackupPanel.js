@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { backUp, pickBackup, restoreBackup } from '../../stores/backup';
 import { useProgressionsStore } from '../../stores/progressionsStore';
+import { shieldTap } from '../../stores/tapShield';
 import AppText from '../AppText';
 import Button from '../Button';
 import BackupNote from '../progressions/BackupNote';
@@ -23,7 +24,12 @@ export default function BackupPanel() {
       AccessibilityInfo.announceForAccessibility(t(message, values))
     );
   };
+  const save = async () => {
+    shieldTap();
+    show(await backUp());
+  };
   const restore = async () => {
+    shieldTap();
     const file = await pickBackup();
     if (!file) return;
     show(RESTORING);
@@ -40,12 +46,7 @@ export default function BackupPanel() {
             </AppText>
           ))}
         </View>
-        <Button
-          kind="primary"
-          label={t('backup.backUp')}
-          disabled={disabled}
-          onPress={() => backUp().then(show)}
-        />
+        <Button kind="primary" label={t('backup.backUp')} disabled={disabled} onPress={save} />
         <Button kind="quiet" label={t('backup.restore')} disabled={disabled} onPress={restore} />
       </View>
     </Panel>

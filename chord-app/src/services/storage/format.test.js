@@ -157,6 +157,8 @@ describe('format 2', () => {
       voicingNotes: row.voicing.notes,
       voicingFamily: 'shell',
     });
+    app.changeStep('cadence', 'cadence2', { chord: parseChord('Cbadd2(no5)') });
+    app.changeStep('waltz', 'waltz0', { chord: parseChord('Cmaj7sus4') });
     const { progression, steps } = app.pieceOf('cadence');
     const rest = { id: 'rest', chord: null, durationBeats: 2 };
     app.savePiece({ progression: { ...progression, bassTrack: true }, steps: [...steps, rest] });
