@@ -29,14 +29,15 @@ export function numberedName(stem, taken, first) {
 }
 
 /**
- * A free name for a copy. A closing number counts on only if it is one of a series: after the name
- * before it, or after `seriesStem`. So "Route 66" gives "Route 66 2", and that gives "Route 66 3".
+ * A free name for a copy. A closing number counts on only in a series: if it is 1, follows a name
+ * that is taken, or follows `seriesStem`. So "Route 66" gives "Route 66 2", and that "Route 66 3".
  */
 export function nameOfCopy(name, taken, seriesStem) {
   const [, stem, digits] = name.match(/^(.+) ([1-9]\d{0,3})$/) ?? [];
   const number = Number(digits);
   const before = [`${stem} ${number - 1}`, number === 2 && stem];
-  const isInSeries = stem && (stem === seriesStem || before.some((each) => taken.includes(each)));
+  const isInSeries =
+    number === 1 || stem === seriesStem || before.some((each) => taken.includes(each));
   return isInSeries ? numberedName(stem, taken, number + 1) : numberedName(name, taken, 2);
 }
 

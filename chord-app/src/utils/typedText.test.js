@@ -37,7 +37,9 @@ test.each([
   ['Route 66 2', ['Route 66'], 'Route 66 3'],
   ['Take 5', ['Take 4', 'Take 6'], 'Take 7'],
   ['Song 2', [], 'Song 2 2'],
-  ['Progression 1', [], 'Progression 2'],
+  ['Take 1', [], 'Take 2'],
+  ['Blues', [], 'Blues 2'],
+  ['Progression 7', [], 'Progression 8'],
 ])('a copy of %j beside %j is %j', (name, others, copy) => {
   expect(nameOfCopy(name, [name, ...others], 'Progression')).toBe(copy);
 });
