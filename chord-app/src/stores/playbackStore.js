@@ -19,22 +19,18 @@ const { getState, setState } = usePlaybackStore;
 export const { dampKey, playChord, playKey, stop: stopSound } = SoundService;
 export const { prepareChord, prepareChords, prepareKeys } = SoundService;
 
-function songOf(piece) {
-  const voiced = voicedSteps(piece);
-  return { ...piece, voiced, voicings: voiced.map(({ voicing }) => voicing?.notes ?? []) };
-}
-
-const voicedStep = ({ steps, voiced }, stepId) => {
-  const found = voiced[steps.findIndex((step) => step.id === stepId)];
+/** A step's `{ chord, voicing }`, or null for a rest or a step that is not there. */
+function voicedStep(piece, stepId) {
+  const found = voicedSteps(piece)[piece.steps.findIndex((step) => step.id === stepId)];
   return found?.voicing ? found : null;
-};
+}
 
 /** Plays from the step `fromStepId`, or from the first. A loop restarts at the first. */
 export function playProgression(id, { fromStepId } = {}) {
   // Whatever was playing reports its end now, before this one is marked as playing.
   stopSound();
   setState({ playingId: id });
-  SoundService.play(songOf(pieceOf(id)), {
+  SoundService.play(pieceOf(id), {
     fromStepId,
     onPosition: ({ stepId, beat, song }) =>
       setState({ stepId, beat, sounding: voicedStep(song, stepId) }),
@@ -53,14 +49,14 @@ export function playOnce(song, { onPosition, onEnd } = {}) {
 
 /** Sounds one step's voicing, unless the progression is playing and will get to it. */
 export function auditionStep(id, stepId) {
-  const step = voicedStep(songOf(pieceOf(id)), stepId);
+  const step = voicedStep(pieceOf(id), stepId);
   if (step && !getState().playingId) playChord(step.voicing.notes);
 }
 
 useProgressionsStore.subscribe(({ pieces }, before) => {
   const { playingId } = getState();
   if (!playingId || pieces[playingId] === before.pieces[playingId]) return;
-  if (pieces[playingId]) SoundService.update(songOf(pieces[playingId]));
+  if (pieces[playingId]) SoundService.update(pieces[playingId]);
   else stopSound();
 });
 

@@ -23,13 +23,16 @@ import { STYLES } from '../../engine';
 
 const clipPaths = () => fakeDisk.pathsUnder('sound');
 
-test('a row that is tapped while it is being mixed ahead sounds whole', async () => {
+test.each([
+  ['the same chord', CHORDS.Dm],
+  ['another chord', CHORDS.Em],
+])('%s sounds whole if it is tapped while one is being mixed ahead', async (_, notes) => {
   launch(PHONE);
-  sound.prepareChords([CHORDS.Dm]);
+  sound.prepareChord(CHORDS.Dm);
   await wait(0.15);
-  sound.playChord(CHORDS.Dm);
+  sound.playChord(notes);
   await wait(2);
-  expect([chordAt(0), chordAt(1)]).toEqual([CHORDS.Dm, CHORDS.Dm]);
+  expect([chordAt(0), chordAt(1), onAvailability.mock.calls]).toEqual([notes, notes, []]);
 });
 
 describe('once loaded', () => {

@@ -31,16 +31,17 @@ export function createClips(instruments) {
   /** Gives the file of some notes, yielding between slices of the work. It can be left at any. */
   function* prepare(notes) {
     const name = notes.join();
-    // The system may empty the cache at any time.
-    if (files.get(name)?.exists) return keep(name, files.get(name));
-    const slices = begun?.name === name ? begun.slices : make(notes);
-    for (;;) {
+    // A tap may finish this mix between two slices, and the system may empty the cache at any time.
+    while (!files.get(name)?.exists) {
+      const slices = begun?.name === name ? begun.slices : make(notes);
+      // Forgotten first, in case the slice throws.
       begun = null;
       const { done, value } = slices.next();
       if (done) return keep(name, value);
       begun = { name, slices };
       yield;
     }
+    return keep(name, files.get(name));
   }
 
   return {
