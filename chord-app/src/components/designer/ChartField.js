@@ -7,6 +7,7 @@ import { SPACE } from '../../constants/tokens';
 import { MAX_CHART_LENGTH } from '../../engine';
 import { setChartDraft, useChartDraft } from '../../stores/chartDrafts';
 import { addChart } from '../../stores/stepEdits';
+import { shieldTap } from '../../stores/tapShield';
 import { refusalText } from '../../utils/refusalText';
 import { excerpt } from '../../utils/typedText';
 import AppText from '../AppText';
@@ -34,6 +35,7 @@ export default function ChartField({ progressionId, locked }) {
     setProblem(null);
   };
   const add = (confirmed) => {
+    shieldTap();
     const result = addChart(progressionId, text, { confirmed });
     setProblem(result.problem);
     setPreview(result.preview);

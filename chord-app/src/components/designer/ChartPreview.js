@@ -54,7 +54,12 @@ export default function ChartPreview({ chart, onAdd, onClose }) {
       action={<Button kind="primary" label={t('common.add')} onPress={onAdd} />}
       onClose={onClose}
     >
-      <ScrollView testID="preview" tabIndex={0} contentContainerStyle={styles.sections}>
+      <ScrollView
+        testID="preview"
+        tabIndex={0}
+        style={styles.list}
+        contentContainerStyle={styles.sections}
+      >
         <Section title={t('preview.unread')} text={listed(chart.unread, whyUnread)} color="error" />
         {chart.inferred && (
           <AppText size="small" color="amber" music>
@@ -74,4 +79,8 @@ export default function ChartPreview({ chart, onAdd, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: SPACE.md } });
+const styles = StyleSheet.create({
+  // Room for the focus ring that a keyboard brings.
+  list: { margin: -SPACE.xs },
+  sections: { gap: SPACE.md, padding: SPACE.xs },
+});

@@ -1,12 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, HEADER_HEIGHT, RADIUS } from '../../constants/tokens';
-import { onBackButton } from '../../services/backButton';
 import { useScreenShape } from '../../utils/useScreenShape';
+import { useOverlay } from '../useOverlay';
 import { TIMELINE_HEIGHT } from './StepCard';
 import StepEditor from './StepEditor';
 
@@ -16,7 +15,7 @@ export default function StepSheet({ id, stepId, locked, onClose }) {
   const insets = useSafeAreaInsets();
   const sheetHeight = height - insets.top - HEADER_HEIGHT - (tall ? TIMELINE_HEIGHT : 0);
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
-  useFocusEffect(useCallback(() => onBackButton(onClose), [onClose]));
+  useOverlay(onClose);
 
   return (
     <BottomSheet

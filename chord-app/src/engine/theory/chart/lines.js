@@ -1,3 +1,4 @@
+import { isNote, isSectionName, labelAtStart } from './headings.js';
 import { itemsOf } from './items.js';
 import { chordsOf, isChordLike, judge, mayBeWord, withoutSungWords } from './lyrics.js';
 import { isMusic } from './words.js';
@@ -14,31 +15,6 @@ import { isMusic } from './words.js';
  * @property {string} [lyric] What an inline line says around its chords.
  */
 
-const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
-
-const SECTIONS = anyOf(`
-  intro introduction introdução verse verso vers strophe couplet estrofa chorus refrain refrão coro
-  estribillo pre-?chorus bridge ponte puente pont solo interlude instrumental riff break turnaround
-  vamp tag coda outro ending final`);
-const HEADINGS = anyOf(`
-  title artist author album key tom tono tonart tonalité tonalidad capo capotraste kapo tuning
-  afinação afinación stimmung tempo time flow`);
-
-const NOTES = [
-  /^\{.*\}$|^#/, // {title: Blues}, # a comment
-  new RegExp(`^${HEADINGS}(?:\\s*[:=]|\\s[^[|]*$)`, 'i'), // Key: [G], Tuning E A D G B E
-  /^[^:|[]{1,20} (?:key|used)\s*:/i, // Original key: G, Chords used: G C D
-  /^(?:[a-h][#b]?\s?)?[|:]?(?=.*---)[-\dhpbrsvx/\\~|()*^.<>]{6,}(?:\s[^A-H]*)?$/i, // e|--0--2--|
-  /(?:^|[\s:=([-])[x\d]{6}(?:$|[\s)\]])/i, // Am x02210
-  /^(?:[^:]*:)?(?=.*U)[DUX\s|.,-]+$/i, // Strum: D D DU
-];
-
-const COUNT = '\\s*\\(?(?:[x×]\\s?\\d+|\\d+\\s?[x×])\\)?';
-const LABELS = [
-  new RegExp(`^${SECTIONS}(?: ?\\d(?![x×.]))?(?:${COUNT})?(?:\\s*[:-]|(?=[\\s|]|$))`, 'i'), // Verse 2
-  /^(?:[^\s:|[\]]{1,20} ?){1,3}:(?!\|)/, // Guitar 1:
-];
-const SECTION_NAME = new RegExp(`^${SECTIONS}$`, 'i');
 const BRACKETS = /\[([^[\]]{0,80})\]/;
 
 /** Takes out what websites and other ways of writing bar lines put into a line. */
@@ -58,7 +34,7 @@ function tidy(line) {
 
 /** The Items between square brackets, or null if they hold a remark. */
 function bracketed(text) {
-  const items = SECTION_NAME.test(text.trim()) ? [] : itemsOf(text);
+  const items = isSectionName(text) ? [] : itemsOf(text);
   const isCount = items.length === 1 && items[0].type === 'times';
   if (isMusic(items) && (isCount || items.some((item) => item.type !== 'aside'))) return items;
   return items.length === 1 && isChordLike(text) ? items : null;
@@ -70,7 +46,7 @@ function splitLabel(line) {
   // "[A] | C | G |" names a section too.
   const isLetter = rest && /^[A-F]$/.test(first[1]) && !rest.includes('[') && isBareChords(rest);
   if (rest !== null && (isLetter || !bracketed(first[1]))) return [first[0], rest];
-  const label = LABELS.map((pattern) => pattern.exec(line)?.[0]).find(Boolean) ?? '';
+  const label = labelAtStart(line);
   return [label, line.slice(label.length)];
 }
 
@@ -92,15 +68,7 @@ function inlineLine(parts) {
   return { kind: 'inline', items, lyric: isSung ? around.join('') : '' };
 }
 
-/** Reads one Line by itself. Whether a doubtful one holds chords is for the whole sheet to say. */
-export function readLine(text) {
-  const line = tidy(text).trim();
-  if (line === '') return { kind: 'blank', items: [] };
-  const hasInlineLyric = /\][a-z]/i.test(line);
-  if (!hasInlineLyric && NOTES.some((pattern) => pattern.test(line)))
-    return { kind: 'note', items: [] };
-
-  const [label, rest] = splitLabel(line);
+function labelledLine(label, rest) {
   const parts = rest.split(BRACKETS);
   const holdsChord = (part, index) =>
     index % 2 && bracketed(part)?.some(({ type }) => ['chord', 'rest', 'word'].includes(type));
@@ -109,4 +77,19 @@ export function readLine(text) {
   const items = itemsOf(rest.replace(/\[/g, '(').replace(/]/g, ')'));
   const kind = judge(items);
   return { kind, label, items: kind === 'chords' ? withoutSungWords(items) : items };
+}
+
+/** Reads one Line by itself. Whether a doubtful one holds chords is for the whole sheet to say. */
+export function readLine(text) {
+  const line = tidy(text).trim();
+  if (line === '') return { kind: 'blank', items: [] };
+  const hasInlineLyric = /\][a-z]/i.test(line);
+  if (!hasInlineLyric && isNote(line)) return { kind: 'note', items: [] };
+
+  const [label, rest] = splitLabel(line);
+  const read = labelledLine(label, rest);
+  // "Break my heart" and "She said: no" start no section.
+  const isSung = read.lyric ? !label.endsWith(':') : read.kind === 'text' && !isMusic(read.items);
+  const isLyric = isSung && /^[^[]/.test(label) && rest.trim() !== '';
+  return isLyric ? labelledLine('', line) : read;
 }

@@ -71,6 +71,7 @@ test.each([
   ['2x C G', 'C G C G'],
   ['Am (C G) x 2 F', 'Am C G C G F'],
   ['[Intro x2]\nC\nG\n\nF', 'C G C G F'],
+  ['[Chorus x2]\nC\nBreak my heart\nG\nShe said: no', 'C G C G'],
   ['F\n\nC\nG\n(x2)', 'F C G C G'],
 ])('writes out %j', (text, steps) => {
   expect(read(text)).toBe(steps);
@@ -84,6 +85,8 @@ test.each([
   ['B F\nEs As', 'english', 'german', 'B♭ F E♭ A♭'],
   ['B a', 'german', 'german', 'B♭ Am'],
   ['Do7 C', 'solfege', 'solfege', 'C7 C'],
+  ['C7+ F9+', 'english', 'english', 'C7(♯5) F9(♯5)'],
+  ['C7+ A7(5+)', 'english', 'brazilian', 'Cmaj7 A7(♯5)'],
   ['C7+ F7M', 'brazilian', 'brazilian', 'Cmaj7 Fmaj7'],
 ])('%j, asked for in %s, is read in %s', (text, asked, notation, steps) => {
   expect(read(text, 4, { notation: asked })).toBe(steps);

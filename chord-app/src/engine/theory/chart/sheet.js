@@ -1,5 +1,5 @@
-import { NOTATIONS } from '../symbol/notations.js';
 import { plainText } from '../symbol/plainText.js';
+import { inferNotation } from './inferNotation.js';
 import { readLine } from './lines.js';
 import { chordsOf, isCapitalised, isCommonChord, mayBeWord, readsIn } from './lyrics.js';
 
@@ -7,7 +7,7 @@ const LINE_BREAK = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/;
 const TAB_STARTS = /^\{(?:sot|start_of_(?:tab|abc|ly))\b/i;
 const TAB_ENDS = /^\{(?:eot|end_of_(?:tab|abc|ly))\b/i;
 // In letters these are far likelier sung than played: Go, Ah, Ama.
-const SUNG = /^[a-h](?:o|h|ma)$/i;
+const SUNG = /^[a-h](?:o|h|ma|bb|dom)$/i;
 
 export const holdsChords = (line) => line.kind === 'chords' || line.kind === 'inline';
 const symbolsOf = (lines) => lines.flatMap((line) => chordsOf(line.items));
@@ -20,17 +20,6 @@ function readLines(text) {
     const line = inTab && plain ? { kind: 'note', items: [] } : readLine(plain);
     return { ...line, number: index + 1, text: plain, raw };
   });
-}
-
-/** The notation that most of the symbols need, among those that only one notation can read. */
-function inferNotation(symbols, preferred) {
-  const needs = symbols
-    .filter((symbol) => !readsIn(preferred)(symbol))
-    .map((symbol) => NOTATIONS.filter((notation) => readsIn(notation)(symbol)))
-    .filter((readers) => readers.length === 1)
-    .flat();
-  const votes = (notation) => needs.filter((needed) => needed === notation).length;
-  return NOTATIONS.reduce((best, each) => (votes(each) > votes(best) ? each : best), preferred);
 }
 
 /** Sung lines start with their only capital, or repeat a word: "La la la", "Go Go". */

@@ -48,7 +48,17 @@ test('ChordPro and OnSong', () => {
 
 test.each([
   ...['La la la', 'Do re mi', 'Go', 'Go go go', 'Ah', 'Do', 'Am I', 'Am I a man', 'A la la', 'Sol'],
-  ...['Hm', 'Es', 'Em casa', 'E o', 'A minor thing', 'Plan B', 'Be a dad | be a man', 'Key of D'],
+  ...[
+    'Hm',
+    'Es',
+    'Ebb',
+    'Em casa',
+    'E o',
+    'A minor thing',
+    'Plan B',
+    'Be a dad | be a man',
+    'Key of D',
+  ],
   ...['Tuning: E A D G B E', 'Capo 2', 'e|--0--2--|', 'B|-------|', 'Am x02210', 'D D DU UD'],
   ...['Chords used: Am D', '[Solo]', '[A]', '{key: D}'],
 ])('%j is no chord, and is listed as skipped', (text) => {

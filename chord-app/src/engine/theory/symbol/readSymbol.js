@@ -12,8 +12,8 @@ const memos = new Map(NOTATIONS.map((notation) => [notation, createMemo(1024)]))
 
 // C/E, or ConE. What follows the slash of C6/9 is no note, and so no bass.
 const BASS = /^(.*)(?:\/|on)[\s.(]*([^/]*?)[\s.)]*$/is;
-// "C B9" and "C-B9" are two chords.
-const SECOND_ROOT = /[\s/-]B/;
+// "C B9" and "C-H7" are two chords.
+const SECOND_ROOT = /[\s/-](?:B|H(?![Aa]))/;
 
 const refusal = (reason, ...parts) => ({ problem: { reason, parts } });
 

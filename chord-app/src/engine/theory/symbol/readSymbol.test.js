@@ -107,6 +107,7 @@ test.each([
   ['Dm7 G7', 'twoChords', 'Dm7', 'G7'],
   ['C E G', 'twoChords', 'C', 'E'],
   ['E-B5', 'twoChords', 'E', 'B5'],
+  ['C H7', 'twoChords', 'C', 'H7'],
   ['AmF', 'twoChords', 'Am', 'F'],
   ['B b9', 'ambiguous'],
   ['C(+9)', 'ambiguous'],
