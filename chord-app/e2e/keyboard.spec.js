@@ -5,7 +5,10 @@ function spillingLabels() {
   return [...document.querySelectorAll('[data-testid^=label-]')]
     .filter((label) => {
       const note = label.dataset.testid.split('-')[1];
-      const key = document.querySelector(`[data-testid=key-${note}-lit]`).getBoundingClientRect();
+      const key = label
+        .closest('[data-testid=keys]')
+        .querySelector(`[data-testid=key-${note}-lit]`)
+        .getBoundingClientRect();
       const text = document.createRange();
       text.selectNodeContents(label);
       const { left, right, top, bottom } = text.getBoundingClientRect();
@@ -32,6 +35,19 @@ for (const width of [320, 390, 1024]) {
     });
   }
 }
+
+test('nor on the narrowest keys, black or white', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ pro: true });
+  for (const symbol of ['D7b9b13', 'Db7b9b13', 'C13#11']) {
+    await app.typeSymbol(symbol);
+    await app.tab('Explorer');
+    await app.choice('Two hands').tap();
+    await expect.poll(async () => (await app.byId('keys').boundingBox()).width).toBe(36 * 14);
+    expect(await page.evaluate(spillingLabels)).toEqual([]);
+    await app.tab('Builder');
+  }
+});
 
 test('the bass stays on the left in a right-to-left page', async ({ app, page }) => {
   await app.open();
