@@ -88,7 +88,7 @@ test('the list duplicates, renames and deletes, and names stay text', async ({ a
   await app.open({ pro: true, songs: [SONG] });
   await app.tab('Progressions');
   await app.button('Duplicate: Song 1').tap();
-  await app.button('Rename: Song 1 2').tap();
+  await app.button('Rename: Song 2').tap();
   await app.field('Name').fill(`  ${name} `);
   await app.button('Save').tap();
   await app.button('Delete: Song 1').tap();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
 import { fakeAudio } from '../../testing/fakes/expoAudio';
@@ -65,4 +65,11 @@ test('root position, or a plain symbol, takes a slash bass away', async () => {
     await undo();
     expect(textOf('symbol')).toEqual(['C']);
   }
+});
+
+test('two taps on a tone undo each other, even before the chips have redrawn', async () => {
+  await launchApp({ pro: true });
+  const nine = control('9');
+  await act(async () => [1, 2].forEach(() => fireEvent.press(nine)));
+  expect(textOf('symbol')).toEqual(['C']);
 });

@@ -16,8 +16,12 @@ const soundOf = (chord) => JSON.stringify(chord, SOUNDING_FIELDS.split(' '));
 /** Whether an edit has left the tones and their layout alone, so that a chosen voicing still fits. */
 export const keepsVoicing = (chord, edited) => soundOf(chord) === soundOf(edited);
 
-/** Changes any fields but the octave, which has tryShift. */
-export function tryEdit(chord, changes) {
+/**
+ * Changes any fields but the octave, which has tryShift. A toggle gives a function from the chord
+ * to its changes, since the chord that it shows may be a tap behind.
+ */
+export function tryEdit(chord, edit) {
+  const changes = typeof edit === 'function' ? edit(chord) : edit;
   // A tap can land on a conflicting tone in the frame before its chip is disabled.
   if (hasConflict({ ...chord, ...changes })) return null;
   const edited = editChord(chord, changes);

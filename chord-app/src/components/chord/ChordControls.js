@@ -9,7 +9,7 @@ import MoreControls from './MoreControls';
 import ShapeControls from './ShapeControls';
 import ToneChips from './ToneChips';
 
-/** Every control of a ChordSpec. `onChange` gets the changed fields, and `onShift` -1 or 1. */
+/** Every control of a ChordSpec. `onChange` gets an edit for tryEdit, and `onShift` -1 or 1. */
 export default function ChordControls({ chord, onChange, onShift }) {
   const { wide } = useScreenShape();
   const column = [styles.column, wide && styles.half];

@@ -5,11 +5,13 @@ import { blockedTones, withSigns } from '../../engine';
 import { useLocks } from '../../stores/gate';
 import ChipGroup from '../ChipGroup';
 
+const toggled = (tones, tone) =>
+  tones.includes(tone) ? tones.filter((each) => each !== tone) : [...tones, tone];
+
 /** Toggles for some `tones` of a chord's `field`, extensions or alterations. Conflicts are off. */
 export default function ToneChips({ field, tones, chord, onChange }) {
   const { t } = useTranslation();
   const locked = useLocks();
-  const chosen = chord[field];
   const blocked = blockedTones(chord);
   return (
     <ChipGroup
@@ -23,14 +25,8 @@ export default function ToneChips({ field, tones, chord, onChange }) {
         locked: locked(field, [value]),
         disabled: blocked.includes(value),
       }))}
-      selected={chosen}
-      onSelect={(tone) =>
-        onChange({
-          [field]: chosen.includes(tone)
-            ? chosen.filter((each) => each !== tone)
-            : [...chosen, tone],
-        })
-      }
+      selected={chord[field]}
+      onSelect={(tone) => onChange((current) => ({ [field]: toggled(current[field], tone) }))}
     />
   );
 }
