@@ -28,15 +28,17 @@ const MUDDY_UNDER = { 1: 52, 2: 51, 3: 48, 4: 46, 5: 46, 6: 46, 8: 43, 9: 41, 10
 // The pitches, above the root, that a family may not add over each named tone.
 const CONTRADICTIONS = {
   9: [1, 3],
-  b9: [2],
-  '#9': [2],
+  b9: [2, 3],
+  '#9': [1, 2],
   11: [6],
   '#11': [5],
   13: [8],
   b13: [9],
   b5: [7],
-  '#5': [7],
+  '#5': [7, 9],
 };
+// The same for a quality's own tones: the other third, the other seventh, another fifth.
+const RIVALS = { 3: [4], 4: [5], 6: [7], 8: [7], 10: [11], 11: [10] };
 
 /** The chord's pitch classes in the order of their degrees, and its bass. */
 function expected({ root, quality, extensions, alterations, inversion, bass }) {
@@ -109,13 +111,44 @@ export function checkStandard(chord) {
   return home.rank === 1;
 }
 
+/** Throws unless the `added` notes agree with the symbol. */
+export function checkAdded(chord, added) {
+  const banned = [
+    ...[...chord.extensions, ...chord.alterations].flatMap((tone) => CONTRADICTIONS[tone]),
+    ...QUALITY_SEMITONES[chord.quality].flatMap((tone) => RIVALS[tone] ?? []),
+  ];
+  assert(!added.some((n) => banned.includes((n - chord.root) % 12)), 'no tone contradicts');
+}
+
+/** Throws unless every written alteration sounds. Two hands can always hold them all. */
+export function checkAlterations(chord, notes) {
+  const isSounding = (tone) => notes.some((n) => n % 12 === (chord.root + ADDED[tone]) % 12);
+  assert.equal(`${chord.alterations.filter((tone) => !isSounding(tone))}`, '', 'alterations sound');
+}
+
 /** Throws unless a family's voicings keep every rule. */
-export function checkFamily(chord, family) {
-  const rows = checkedList(chord, { family });
-  assert(rows.length > 0 || family !== 'twoHand', 'twoHand suits every chord');
-  const banned = [...chord.extensions, ...chord.alterations].flatMap((t) => CONTRADICTIONS[t]);
-  for (const { notes, added } of rows) {
-    assert(chord.octaveShift !== 0 || !isMuddy(notes), 'no row is muddy');
-    assert(!added.some((n) => banned.includes((n - chord.root) % 12)), 'no tone contradicts');
+export function checkFamily(chord, family, options) {
+  const rows = checkedList(chord, { ...options, family });
+  assert(rows.length > 0 || !['twoHand', 'solo', 'pop'].includes(family), 'it suits every chord');
+  for (const { notes, added, form } of rows) {
+    // So What is played from A2, a semitone under the limit for a fourth.
+    const heard = form === 'soWhat' ? notes.map((note) => note + 1) : notes;
+    assert(chord.octaveShift !== 0 || !isMuddy(heard), 'no row is muddy');
+    assert(
+      notes.some((note) => note % 12 === chord.root),
+      'the root sounds'
+    );
+    checkAdded(chord, added);
+    checkAlterations(chord, notes);
+  }
+}
+
+/** Throws unless the rows under a melody note have it on top, and can be played. */
+export function checkMelody(chord, family, topNote) {
+  const rows = checkedList(chord, { family, topNote });
+  assert.equal(rows.length > 0, listVoicings(chord, { family }).length > 0, 'any note can be on top');
+  for (const { notes } of rows) {
+    assert.equal(notes.at(-1), topNote, 'the melody is on top');
+    assert(family === 'standard' || topNote < 60 || !isMuddy(notes), 'no row is muddy');
   }
 }

@@ -3,14 +3,14 @@ import { PATTERNS, barBeats } from './styles.js';
 import { eighthTick, stepSpans } from './timing.js';
 
 /** The events of one step, given its entry in `stepSpans`. They depend on no other step. */
-export function stepEvents({ style, swing }, span, notes, field = 'voicing') {
+export function stepEvents({ style, swing, voicing }, span, notes, field = 'voicing') {
   checkVoicing(notes, field);
   if (notes.length === 0) return [];
   const eighths = Array.from({ length: span.eighthCount }, (_, index) => span.firstEighth + index);
   const places = eighths.map((eighth) => eighth % (barBeats(style) * 2));
   const ringing = new Map();
 
-  return PATTERNS[style](notes, places).flatMap((struck, index) => {
+  return PATTERNS[style](notes, places, voicing?.bass ?? true).flatMap((struck, index) => {
     const startTick = eighthTick(eighths[index], swing);
     return struck.map((note) => {
       if (ringing.has(note)) ringing.get(note).endTick = startTick;

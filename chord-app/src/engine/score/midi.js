@@ -1,4 +1,4 @@
-import { leadVoices, leadingOptions } from '../voicing/leading.js';
+import { leadingOptions, leadVoices } from '../voicing/index.js';
 import { demand } from './checks.js';
 import { noteEvents } from './events.js';
 import { barBeats } from './styles.js';

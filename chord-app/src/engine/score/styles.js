@@ -1,7 +1,7 @@
 /*
- * A style says which notes are struck on each eighth of a step. It is given the voicing and each
- * eighth's place in the bar (0 is the downbeat, 2 the second beat), and answers with one list of
- * notes for each eighth.
+ * A style says which notes are struck on each eighth of a step. It is given the voicing, each
+ * eighth's place in the bar (0 is the downbeat, 2 the second beat) and whether the lowest note is
+ * the bass, and answers with one list of notes for each eighth.
  */
 
 const block = (notes, places) => places.map((_, index) => (index === 0 ? notes : []));
@@ -19,11 +19,11 @@ const down = (notes, places) => up([...notes].reverse(), places).map((struck) =>
 /** The bass on each downbeat and at the step's onset; `chordOf(notes)` on the given beats. */
 function bassAndChord(beats, chordOf) {
   const isChordBeat = (place) => beats.includes(place / 2 + 1);
-  return (notes, places) =>
+  return (notes, places, hasBass) =>
     places.map((place, index) => {
       if (index === 0 && (isChordBeat(place) || !places.some(isChordBeat))) return notes;
-      if (isChordBeat(place)) return chordOf(notes);
-      return index === 0 || place === 0 ? [notes[0]] : [];
+      if (isChordBeat(place)) return hasBass ? chordOf(notes) : notes;
+      return hasBass && (index === 0 || place === 0) ? [notes[0]] : [];
     });
 }
 

@@ -24,7 +24,6 @@ export { hasSlashBass };
  */
 
 const remember = createMemo(1024);
-let count = 0;
 
 // What to call a note outside the chord, by its interval above the root.
 const OUTSIDE_DEGREES = degrees('R b9 9 b3 3 11 #11 5 b13 6 b7 7');
@@ -45,7 +44,7 @@ function analyse(chord) {
   const position = tones.indexOf(bass);
   const isAlt = formsOf(chord).includes('alt');
   return {
-    key: ++count,
+    key: `${stack.map((tone) => tone.id)}/${bass.id}${isAlt ? '/alt' : ''}`,
     stack,
     tones,
     bass,

@@ -14,7 +14,7 @@ const leftSpan = (notes, split) => (split > 0 ? notes[split - 1] - notes[0] : 0)
 const rightSpan = (notes, split) => (split < notes.length ? topOf(notes) - notes[split] : 0);
 
 /** The wider hand's stretch under a split; infinite if a hand runs out of fingers. */
-export const stretchAt = (notes, split) =>
+const stretchAt = (notes, split) =>
   split > FINGERS || notes.length - split > FINGERS
     ? Infinity
     : Math.max(leftSpan(notes, split), rightSpan(notes, split));
@@ -32,12 +32,11 @@ export const isPlayable = (notes) => leastStretch(notes) <= REACH_SEMITONES[DEFA
 
 const handEffort = (span, count) => span ** 2 + 20 * Math.max(0, count - 3) ** 2;
 
-/** One hand for up to four notes inside an octave; otherwise the split that strains both least. */
-export function comfortableSplit(notes) {
-  if (notes.length <= 4 && spanOf(notes) < 12) {
-    return notes[0] + spanOf(notes) / 2 < RIGHT_HAND_FROM ? notes.length : 0;
-  }
-  const allowed = Math.max(REACH_SEMITONES.octave, leastStretch(notes));
+const easyStretch = (notes) => Math.max(REACH_SEMITONES.octave, leastStretch(notes));
+
+/** The split that strains both hands least. */
+export function twoHandSplit(notes) {
+  const allowed = easyStretch(notes);
   let best = 1;
   let leastEffort = Infinity;
   for (let split = 1; split < notes.length; split++) {
@@ -52,8 +51,19 @@ export function comfortableSplit(notes) {
   return best;
 }
 
-/** The rows that a hand can reach or, if there are none, those that stretch it least. */
+/**
+ * The `preferred` split, unless it stretches a hand for nothing. Otherwise up to four notes inside
+ * an octave go to one hand, and any others to both.
+ */
+export function comfortableSplit(notes, preferred) {
+  if (preferred !== undefined && stretchAt(notes, preferred) <= easyStretch(notes))
+    return preferred;
+  if (notes.length > 4 || spanOf(notes) >= 12) return twoHandSplit(notes);
+  return notes[0] + spanOf(notes) / 2 < RIGHT_HAND_FROM ? notes.length : 0;
+}
+
+/** The rows within a reach of so many semitones or, if there are none, the least stretched. */
 export function withinReach(rows, reach) {
-  const limit = Math.max(REACH_SEMITONES[reach], Math.min(...rows.map((row) => row.stretch)));
+  const limit = Math.max(reach, Math.min(...rows.map((row) => row.stretch)));
   return rows.filter((row) => row.stretch <= limit);
 }

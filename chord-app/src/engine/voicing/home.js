@@ -1,17 +1,9 @@
 import { createMemo } from '../memo.js';
-import { SPREADS } from '../theory/chordSpec.js';
-import { mostImportant, pitchClass } from '../theory/degrees.js';
+import { LOWEST_NOTE, mostImportant, pitchClass } from '../theory/degrees.js';
 import { harmonyOf } from '../theory/harmony.js';
+import { byCleanness } from './costs.js';
 import { isPlayable } from './hands.js';
-import {
-  ascending,
-  compareNotes,
-  countFaults,
-  inRange,
-  LOWEST_NOTE,
-  spanOf,
-  transpose,
-} from './measures.js';
+import { ascending, countFaults, inRange, spanOf, transpose } from './measures.js';
 import { allShapes, DROPPED_VOICE, hasSpread, MAX_SPAN } from './shapes.js';
 
 // Roots run from this G up to the F♯ above middle C.
@@ -35,10 +27,7 @@ const opened = ([bass, second, ...rest]) => ascending([bass, second + 12, ...res
 function cleanest(shapes, harmony) {
   return shapes
     .map((shape) => ({ shape, faults: countFaults(shape, harmony) }))
-    .sort(
-      (a, b) =>
-        a.faults - b.faults || spanOf(a.shape) - spanOf(b.shape) || compareNotes(a.shape, b.shape)
-    )[0]?.shape;
+    .sort(byCleanness)[0]?.shape;
 }
 
 function layOut(harmony, spread) {
@@ -63,8 +52,7 @@ function layOut(harmony, spread) {
 /** A chord's `home` shape, all `shapes` of its spread, and where its bass lies from the root. */
 export function layoutOf(chord) {
   const harmony = harmonyOf(chord);
-  const key = harmony.key * SPREADS.length + SPREADS.indexOf(chord.spread);
-  return remember(key, () => layOut(harmony, chord.spread));
+  return remember(`${harmony.key} ${chord.spread}`, () => layOut(harmony, chord.spread));
 }
 
 /** The Builder's notes, and the octave shift nearest to the chord's at which they are in range. */

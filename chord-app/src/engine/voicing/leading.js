@@ -1,11 +1,14 @@
 import { pitchClass } from '../theory/degrees.js';
 import { overBass } from '../theory/harmony.js';
-import { poolOf } from './candidates.js';
+import { askFor, contextsFor } from './asks.js';
 import { toVoicing } from './describe.js';
+import { familyFor } from './families/index.js';
 import { topOf } from './measures.js';
 import { movement } from './movement.js';
 import { nearestPath } from './nearest.js';
 import { readOptions } from './options.js';
+import { familyOfPin, isPinned } from './pins.js';
+import { poolsOf, topNoteOf } from './pools.js';
 import { smoothPath } from './smooth.js';
 
 const REST = Object.freeze({
@@ -18,53 +21,63 @@ const REST = Object.freeze({
   moved: null,
 });
 
-const isRest = (step) => step?.chord === null;
+const isPlayed = (step) => step?.chord !== null;
 
-function resolve(steps, options) {
+/** The steps that are no rests, and their Contexts. */
+function playedOf(steps, options) {
   if (!Array.isArray(steps)) throw new TypeError('Invalid steps: expected an array');
-  const played = steps.filter((step) => !isRest(step));
-  const pools = played.map((step, index) => poolOf(step ?? {}, options, index === 0));
+  const played = steps.filter(isPlayed).map((step) => step ?? {});
+  const chords = played.map((step) => step.chord);
+  return { played, contexts: contextsFor(chords, options) };
+}
+
+function lead({ played, contexts }, options) {
+  const pools = poolsOf(played, contexts, options);
   const path = options.leading === 'smooth' ? smoothPath(pools, options.loop) : nearestPath(pools);
-  return { pools, path };
+  return path.map(({ notes }) => notes.slice());
+}
+
+/** One result for each step, from one for each played step. */
+function withRests(steps, results, atRest) {
+  let index = 0;
+  return steps.map((step) => (isPlayed(step) ? results[index++] : atRest()));
 }
 
 /**
  * The MIDI notes of each ProgressionStep, in array order. A rest, whose chord is null, has none.
- * Options: `family`, `reach`, `leading`, `loop` and `autoInversions`.
+ * Options: `family`, `leading`, `autoInversions`, `colour`, `register`, `bass`, `reach` and `loop`.
  */
 export function leadVoices(steps, options) {
-  const { path } = resolve(steps, readOptions(options));
-  let index = 0;
-  return steps.map((step) => (isRest(step) ? [] : path[index++].notes.slice()));
+  const read = readOptions(options);
+  return withRests(steps, lead(playedOf(steps, read), read), () => []);
 }
 
 /**
  * What `leadVoices` chose, for the screens. Each step gives its `voicing`, its `chord` in the
  * `inversion` chosen, the `family` used, whether it is `pinned` or `missedTopNote`, and the
  * semitones `moved` to reach it (null for the first step, unless the progression loops).
- * Given `voicings` from an earlier `leadVoices`, it describes those notes instead.
+ * Given `voicings` from an earlier `leadVoices`, it describes those and leads nothing.
  */
 export function describeSteps(steps, options, voicings) {
   const read = readOptions(options);
-  const { pools, path: led } = resolve(steps, read);
-  const path = voicings?.filter((notes) => notes.length > 0).map((notes) => ({ notes })) ?? led;
-  let index = -1;
-  return steps.map((step) => {
-    if (isRest(step)) return REST;
-    const { notes, row = { notes } } = path[++index];
-    const chord = overBass(step.chord, pitchClass(notes[0]));
+  const { played, contexts } = playedOf(steps, read);
+  const path = voicings?.filter((_, s) => isPlayed(steps[s])) ?? lead({ played, contexts }, read);
+  const described = played.map((step, index) => {
+    const notes = path[index];
+    const chord = read.bass ? overBass(step.chord, pitchClass(notes[0])) : step.chord;
+    const ask = askFor(step.chord, topNoteOf(step), contexts[index], read);
+    const pinned = isPinned(step, read);
+    const family = pinned ? familyOfPin(step, chord, read) : familyFor(ask.palette, read.family);
     const previous = path[index - 1] ?? (read.loop ? path[path.length - 1] : null);
     return {
       chord,
-      voicing: toVoicing(chord, row, null),
+      voicing: toVoicing(notes, family, { ...ask, chord }),
       inversion: chord.inversion,
-      family: pools[index].family,
-      pinned: pools[index].pinned,
+      family,
+      pinned,
       missedTopNote: (step.topNote ?? topOf(notes)) !== topOf(notes),
-      moved: previous && movement(previous.notes, notes),
+      moved: previous && movement(previous, notes),
     };
   });
+  return withRests(steps, described, () => REST);
 }
-
-/** The options under which a stored Progression is voiced, for a hand of some reach. */
-export const leadingOptions = ({ voicing, loop }, reach) => ({ ...voicing, loop, reach });

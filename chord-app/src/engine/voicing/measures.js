@@ -1,10 +1,7 @@
-import { pitchClass } from '../theory/degrees.js';
-
-export const LOWEST_NOTE = 36;
-export const HIGHEST_NOTE = 96;
+import { HIGHEST_NOTE, LOWEST_NOTE, pitchClass } from '../theory/degrees.js';
 
 // The lowest note on which each interval, in semitones, still sounds clear. A fifth always does.
-const CLEAR_FROM = [0, 52, 51, 48, 46, 46, 46, 0, 43, 41, 41, 41];
+export const CLEAR_FROM = [0, 52, 51, 48, 46, 46, 46, 0, 43, 41, 41, 41];
 
 export const topOf = (notes) => notes[notes.length - 1];
 export const spanOf = (notes) => topOf(notes) - notes[0];
@@ -20,10 +17,14 @@ export function compareNotes(a, b) {
   return index < 0 ? 0 : b[index] - a[index];
 }
 
+/** How many semitones a note lies outside a range. */
+export const outside = (note, [low, high]) => Math.max(0, low - note, note - high);
+
 /** The items that have the least of a measure. */
 export function leastBy(items, measure) {
-  const least = Math.min(...items.map(measure));
-  return items.filter((item) => measure(item) === least);
+  const measures = items.map(measure);
+  const least = Math.min(...measures);
+  return items.filter((_, index) => measures[index] === least);
 }
 
 /** Adjacent intervals, up to `widest` semitones, that lie too low to sound clear. */
@@ -38,12 +39,12 @@ export function countMuddy(notes, widest = 11) {
 
 export const countLowClusters = (notes) => countMuddy(notes, 1);
 
-/** The rough spots of a shape, which is its notes in semitones above the bass. */
+/** The rough spots of a shape, which is its notes in semitones above the bass's pitch. */
 export function countFaults(shape, harmony) {
   const sharpNine = harmony.has('#9') && harmony.has(3);
   const intervalOf = (note) => pitchClass(note + harmony.bass.interval);
   const last = shape.length - 1;
-  let faults = Number(shape[1] <= 2) + Number(shape[last] - shape[last - 1] === 1);
+  let faults = Number(shape[1] - shape[0] <= 2) + Number(shape[last] - shape[last - 1] === 1);
   for (let i = 0; i < last; i++) {
     const interval = intervalOf(shape[i]);
     if (interval !== 0 && shape.includes(shape[i] + 13)) faults++;
@@ -52,10 +53,3 @@ export function countFaults(shape, harmony) {
   }
   return faults;
 }
-
-/** Rows moved by whole octaves, without those that then leave the keyboard. */
-export const movedRows = (rows, octaves) =>
-  rows.flatMap((row) => {
-    const notes = transpose(row.notes, 12 * octaves);
-    return inRange(notes) ? [{ ...row, notes, muddy: countMuddy(notes) }] : [];
-  });

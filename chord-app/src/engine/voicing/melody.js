@@ -1,25 +1,47 @@
-import { familyRows } from './familyRows.js';
-import { ascending, movedRows, topOf } from './measures.js';
-import { readOptions } from './options.js';
-import { standardRows } from './standard.js';
+import { pitchClass } from '../theory/degrees.js';
+import { degreeOf } from '../theory/harmony.js';
+import { givesWay } from './colour/palette.js';
+import { FULL_SOUND, melodyCost, shapeCost } from './costs.js';
+import { leastStretch } from './hands.js';
+import { countFaults, countMuddy, topOf } from './measures.js';
+import { cheapestRows, distinctRows } from './rows.js';
 
-const OCTAVES = [0, -1, 1, -2, 2, -3, 3];
-// Where a melody usually lies: from the G under middle C to the C two octaves over it.
-const MELODY_RANGE = [55, 84];
+/** The melody notes under which any chord can be voiced: G3 to C7. */
+export const MELODY_RANGE = Object.freeze({ min: 55, max: 96 });
 
-/** A melody note may call for any row of a family, in any register. */
-function rowsAnywhere(chord, family, reach) {
-  if (family !== 'standard') return familyRows(chord, family, reach, { anywhere: true });
-  const rows = standardRows(chord, reach);
-  return OCTAVES.flatMap((octaves) => movedRows(rows, octaves));
-}
+/**
+ * Rows with the melody on top, from a family's shapes as they lie in any register. A shape may
+ * end on the melody or lie under it, less the tones that give way, if two hands can play that.
+ * Each of the `placed` has its `notes`, its `cost`, and how far it would `stray` from its register.
+ */
+export function rowsUnderMelody(placed, { chord, palette, topNote, reach, hasBass }) {
+  const melody = degreeOf(chord, topNote);
+  const yielding = [...palette.tones, ...palette.optional, ...palette.strong]
+    .filter((tone) => givesWay(tone, melody, palette))
+    .map((tone) => pitchClass(chord.root + tone.interval));
+  const bass = pitchClass(chord.root + palette.bass.interval);
+  const isBass = (index) => hasBass && index === 0;
 
-export const rowsUnder = (topNote, chord, family, reach) =>
-  rowsAnywhere(chord, family, reach).filter((row) => topOf(row.notes) === topNote);
+  const rows = [];
+  function offer(under, { cost, stray = 0 }) {
+    const notes = [...under, topNote];
+    const stretch = leastStretch(notes);
+    const gap = topNote - topOf(under);
+    if (under.length === 0 || gap === 1 || stretch > reach || countMuddy(notes) > 0) return;
+    const shape = notes.map((note) => note - bass);
+    const rough = shapeCost(shape, countFaults(shape, palette), stretch);
+    rows.push({ notes, muddy: 0, cost: cost + rough + melodyCost(stray, gap) });
+  }
 
-/** The melody notes that a chord's voicings can carry. Options: `family` and `reach`. */
-export function topNoteChoices(chord, options) {
-  const { family, reach } = readOptions(options);
-  const tops = rowsAnywhere(chord, family, reach).map((row) => topOf(row.notes));
-  return ascending(tops).filter((note) => note >= MELODY_RANGE[0] && note <= MELODY_RANGE[1]);
+  for (const row of placed) {
+    if (topOf(row.notes) > topNote) continue;
+    const under = row.notes.filter(
+      (note, i) => note < topNote && (isBass(i) || !yielding.includes(note % 12))
+    );
+    offer(under, row);
+    // The melody may take a tone out of a full shape, as well as double it.
+    const lean = under.filter((note, i) => isBass(i) || (topNote - note) % 12 !== 0);
+    if (lean.length < under.length && under.length >= FULL_SOUND) offer(lean, row);
+  }
+  return distinctRows(cheapestRows(rows, Infinity));
 }

@@ -1,13 +1,17 @@
 import { DEGREES } from '../../theory/degrees.js';
 import { ascending } from '../measures.js';
 import { aboveBass } from '../shapes.js';
+import { fixedFamily } from './fixedShapes.js';
 
-function shapesOf(harmony) {
-  const { sounding, bass } = harmony;
-  const fold = (tones) => ({ shape: ascending(tones.map((tone) => aboveBass(harmony, tone))) });
-  const lean = sounding.filter((tone) => tone !== DEGREES[5] || tone === bass);
-  const hasSpareFifth = sounding.length > 4 && lean.length < sounding.length;
-  return hasSpareFifth ? [fold(sounding), fold(lean)] : [fold(sounding)];
+function shapesOf(palette) {
+  const fold = (tones) => ascending([0, ...tones.map((tone) => aboveBass(palette, tone))]);
+  const whole = fold(palette.tones);
+  const lean = fold(palette.tones.filter((tone) => tone !== DEGREES[5]));
+  return whole.length > 4 ? [{ shape: whole }, { shape: lean }] : [{ shape: whole }];
 }
 
-export const COMPACT = { shapesOf, bass: [50, 69], top: [57, 79], idealTop: 68 };
+export const COMPACT = fixedFamily({
+  shapesOf,
+  register: { bass: [50, 69], top: [57, 79], idealTop: 68 },
+  inverts: true,
+});

@@ -1,49 +1,78 @@
-import { pitchClass } from '../../theory/degrees.js';
+import { DEGREES, pitchClass } from '../../theory/degrees.js';
+import { WEIGHTS } from '../costs.js';
 import { aboveBass } from '../shapes.js';
-import { addable, colourTones, guideTones, isDominant, stackParts } from './parts.js';
+import { fixedFamily } from './fixedShapes.js';
+import { colourTones, guideTones, stackParts } from './parts.js';
 
+const SO_WHAT = [5, 5, 5, 4];
 // The gaps of each stack, from the bottom: fourths, with one tritone at most, or a third on top.
 const STACKS = [
-  { gaps: [5, 5, 5, 4], form: 'soWhat', penalty: 0 },
-  { gaps: [5, 5, 5, 5], penalty: 3 },
-  { gaps: [5, 5, 5], penalty: 3 },
-  { gaps: [5, 5], penalty: 5 },
-  { gaps: [5, 5, 4], penalty: 6 },
-  { gaps: [5, 5, 3], penalty: 8 },
-  { gaps: [6, 5, 5, 5], penalty: 4 },
-  { gaps: [6, 5, 5], penalty: 3 },
-  { gaps: [6, 5], penalty: 5 },
-  { gaps: [5, 6, 5, 5], penalty: 6 },
-  { gaps: [5, 6, 5], penalty: 6 },
+  SO_WHAT,
+  [5, 5, 5, 5],
+  [5, 5, 5],
+  [5, 5],
+  [5, 5, 4],
+  [5, 5, 3],
+  [6, 5, 5, 5],
+  [6, 5, 5],
+  [6, 5],
+  [5, 6, 5, 5],
+  [5, 6, 5],
 ];
 
-function tensionsFor(harmony) {
-  const { has } = harmony;
-  if (!guideTones(harmony)) return [];
-  const takesThirteenth = !has('b5') && (isDominant(harmony) || !has('b7'));
-  return addable(harmony, ['9', '11', ...(takesThirteenth ? ['13'] : [])]);
+function stackCost(gaps) {
+  if (gaps === SO_WHAT) return 0;
+  const fourths = gaps.filter((gap) => gap >= 5).length;
+  return (
+    WEIGHTS.notSoWhat + WEIGHTS.shortStack * (Math.max(0, 3 - fourths) + gaps.length - fourths)
+  );
 }
 
-function shapesOf(harmony) {
-  const { sounding, third, has } = harmony;
-  const guides = guideTones(harmony) ?? (has(2) || has(4) ? [third] : null);
-  if (!guides) return [];
-  const offsetsOf = (tones) => tones.map((tone) => aboveBass(harmony, tone));
-  const allowed = new Set(offsetsOf([...sounding, ...tensionsFor(harmony)]));
-  const needed = offsetsOf([...guides, ...colourTones(harmony)]);
-
+/** Each stack that the chord's tones can make, on the bass or over it. */
+function stacksOf(palette) {
+  const { tones, optional, strong, third } = palette;
+  const thirteenth = third === DEGREES.b3 ? strong.filter((tone) => tone === DEGREES[13]) : [];
+  const offsetsOf = (some) => some.map((tone) => aboveBass(palette, tone));
+  const allowed = new Set([0, ...offsetsOf([...tones, ...optional, ...thirteenth])]);
+  const isStrong = (offset) => offsetsOf(thirteenth).includes(offset % 12);
   return [...allowed].flatMap((start) =>
-    STACKS.flatMap(({ gaps, form, penalty }) => {
+    STACKS.flatMap((gaps) => {
       const part = gaps.reduce((notes, gap, i) => [...notes, notes[i] + gap], [start]);
-      const offsets = [0, ...part.map(pitchClass)];
-      if (!offsets.every((o) => allowed.has(o)) || !needed.every((o) => offsets.includes(o))) {
-        return [];
-      }
-      if (start === 0) return [{ shape: part, form, penalty }];
-      // The stack is often too wide for one hand, so the hands are left to share it.
-      return stackParts([0], part, 2, { form, penalty: penalty + 2, split: undefined });
+      if (!part.every((offset) => allowed.has(pitchClass(offset)))) return [];
+      const penalty = stackCost(gaps) + (part.some(isStrong) ? WEIGHTS.optionalTension : 0);
+      // So What is played from A2, a semitone under where fourths are clear.
+      if (start === 0) return [{ shape: part, penalty, mudMargin: Number(gaps === SO_WHAT) }];
+      return stackParts([0], part, 2, { penalty });
     })
   );
 }
 
-export const QUARTAL = { shapesOf, bass: [38, 57], top: [60, 79], idealTop: 69 };
+/** The stacks that hold the guide tones. A written tone that a stack lacks may go on top of it. */
+function shapesOf(palette) {
+  const { third, harmony } = palette;
+  const isSuspended = third === DEGREES[2] || third === DEGREES[4];
+  const guides = guideTones(palette) ?? (isSuspended ? [third] : null);
+  if (!guides) return [];
+  const written = colourTones(palette).filter((tone) => harmony.tones.includes(tone));
+  return stacksOf(palette).flatMap(({ shape, ...details }) => {
+    const isMissing = (tone) => !shape.some((n) => n % 12 === aboveBass(palette, tone));
+    const missing = written.filter(isMissing);
+    if (guides.some(isMissing) || missing.length > 1) return [];
+    const topped = missing.flatMap((tone) =>
+      stackParts(shape, [aboveBass(palette, tone)], 1, details)
+    );
+    return [{ shape, ...details }, ...topped];
+  });
+}
+
+function layout(notes) {
+  const gaps = notes.slice(1).map((note, i) => note - notes[i]);
+  return { form: `,${gaps},`.includes(`,${SO_WHAT},`) ? 'soWhat' : null };
+}
+
+export const QUARTAL = fixedFamily({
+  shapesOf,
+  register: { bass: [38, 57], top: [60, 79], idealTop: 69 },
+  colour: 'rich',
+  layout,
+});

@@ -1,71 +1,95 @@
-import { DEGREES, isTension, pitchClass } from '../../theory/degrees.js';
-import { leastBy } from '../measures.js';
-import {
-  addable,
-  colourTones,
-  guideTones,
-  isDominant,
-  rotations,
-  stackParts,
-  withoutBass,
-} from './parts.js';
+import { DEGREES, pitchClass } from '../../theory/degrees.js';
+import { WEIGHTS } from '../costs.js';
+import { fixedFamily } from './fixedShapes.js';
+import { colourTones, guideTones, overBassOnly, rotations, stackParts } from './parts.js';
 
-const TRIADS = [
-  { intervals: [0, 4, 7], quality: 'maj', penalty: 0 },
-  { intervals: [0, 3, 7], quality: 'min', penalty: 4 },
-];
-const UNASKED_COST = 8;
+const TRIADS = { maj: [0, 4, 7], min: [0, 3, 7], aug: [0, 4, 8] };
+const MOST_UNDER_TRIAD = 3;
 
-/** The tensions that a chord can take: `mild` ones, and `strong` ones that change its colour. */
-function tensionsFor(harmony) {
-  const pick = (mild, strong) => ({
-    mild: addable(harmony, mild),
-    strong: addable(harmony, strong),
-  });
-  if (isDominant(harmony)) return pick(['9', '11', '#11', '13'], ['b9', '#9', 'b13']);
-  if (harmony.has(3)) return pick(['9', '13'], ['#11']);
-  return pick(['9', '11'], [harmony.has('b5') ? 'b13' : '13']);
-}
+const qualityCost = (quality) =>
+  ({ maj: 0, min: WEIGHTS.minorTriad, aug: WEIGHTS.augmentedTriad })[quality];
 
-/** The guide tones, one of which gives way to an altered fifth if the triad covers for it. */
-function leftTones(harmony, triadTones) {
-  const { fifth } = harmony;
-  const guides = guideTones(harmony);
-  if (fifth === DEGREES[5] || triadTones.includes(fifth)) return guides;
-  const uncovered = guides.filter((tone) => !triadTones.includes(tone));
-  return uncovered.length === 1 ? [...uncovered, fifth] : null;
-}
-
-/** Each triad that can be built from the chord's tones and tensions, and that holds a tension. */
-function fittingTriads(harmony) {
-  const { mild, strong } = tensionsFor(harmony);
-  const pool = [...harmony.tones, ...mild, ...strong];
+/** Each triad that the chord's tones and tensions can make, as `{ quality, tones }`. */
+function triadsOf({ tones, optional, strong }) {
+  const pool = [...tones, ...optional, ...strong];
   const toneAt = (interval) => pool.find((tone) => tone.interval === pitchClass(interval));
-  return [...new Set(pool.map((tone) => tone.interval))].flatMap((root) =>
-    TRIADS.flatMap(({ intervals, quality, penalty }) => {
-      const tones = intervals.map((interval) => toneAt(root + interval));
-      if (!tones.every(Boolean) || !tones.some(isTension)) return [];
-      const left = leftTones(harmony, tones);
-      const unasked = tones.filter((tone) => strong.includes(tone) && !harmony.has(tone.id)).length;
-      // A triad on the chord's own root is no upper structure: over C7, Cm only sounds wrong.
-      if (!left || root === 0) return [];
-      const plain = tones.filter((tone) => !isTension(tone)).length;
-      const cost = penalty + UNASKED_COST * unasked + 2 * plain;
-      return [{ tones, left, details: { triad: { root, quality }, penalty: cost } }];
-    })
-  );
-}
-
-function shapesOf(harmony) {
-  if (!harmony.seventh || !harmony.third) return [];
-  const missing = ({ tones, left }) =>
-    colourTones(harmony).filter((tone) => ![...tones, ...left].includes(tone)).length;
-
-  return leastBy(fittingTriads(harmony), missing).flatMap(({ tones, left, details }) =>
-    rotations(harmony, withoutBass(harmony, left)).flatMap((under) =>
-      rotations(harmony, tones).flatMap((triad) => stackParts([0, ...under], triad, 1, details))
+  // A triad on the chord's own root is no upper structure: over C7, Cm only sounds wrong.
+  const roots = pool.filter((tone) => tone !== DEGREES.R);
+  return roots
+    .flatMap((root) =>
+      Object.entries(TRIADS).map(([quality, intervals]) => ({
+        quality,
+        tones: intervals.map((interval) => toneAt(root.interval + interval)),
+      }))
     )
-  );
+    .filter(
+      ({ quality, tones }) =>
+        tones.every(Boolean) && !(quality === 'aug' && tones.includes(DEGREES.R))
+    );
 }
 
-export const UPPER_STRUCTURE = { shapesOf, bass: [41, 59], top: [62, 86], idealTop: 71 };
+/** What the left hand holds over the bass: the guide tones, and written ones that the triad lacks. */
+function tonesUnder(palette, triad) {
+  const { harmony, alterations } = palette;
+  const guides = guideTones(palette);
+  const isAsked = (tone) => alterations.includes(tone) || harmony.tones.includes(tone);
+  const asked = [DEGREES.R, ...colourTones(palette).filter(isAsked)];
+  const left = overBassOnly(palette, asked).filter(
+    (tone) => !triad.includes(tone) && !(harmony.isAlt && tone === DEGREES.b9)
+  );
+  // A guide tone that the triad covers makes room for them.
+  const kept = left.length > 0 ? guides.filter((tone) => !triad.includes(tone)) : guides;
+  return { under: [...overBassOnly(palette, kept), ...left], leftOver: left.length };
+}
+
+/** An added tension and its own alteration never sound together. */
+const isAtOdds = (tones) =>
+  tones.some((tone) =>
+    tones.some((other) => other.semitones - tone.semitones === 1 && other.letters === tone.letters)
+  );
+
+function shapesOf(palette) {
+  if (!palette.seventh || !palette.third) return [];
+  const colours = [...colourTones(palette), ...palette.optional, ...palette.strong];
+  return triadsOf(palette).flatMap(({ quality, tones }) => {
+    const plain = tones.filter((tone) => !colours.includes(tone)).length;
+    const { under, leftOver } = tonesUnder(palette, tones);
+    const fits = plain < tones.length && under.length <= MOST_UNDER_TRIAD;
+    if (!fits || isAtOdds([...tones, ...under])) return [];
+    const penalty =
+      qualityCost(quality) +
+      WEIGHTS.strongTension * tones.filter((tone) => palette.strong.includes(tone)).length +
+      WEIGHTS.plainToneInTriad * plain +
+      WEIGHTS.toneUnderTriad * leftOver;
+    return rotations(palette, under).flatMap((left) =>
+      rotations(palette, tones).flatMap((triad) => stackParts([0, ...left], triad, 1, { penalty }))
+    );
+  });
+}
+
+/** The triad that three notes make, as `{ root, quality }`. */
+function triadOf(notes) {
+  for (const [quality, intervals] of Object.entries(TRIADS)) {
+    const isRoot = (root) => intervals.every((i) => notes.some((n) => pitchClass(n - root) === i));
+    const root = notes.find(isRoot);
+    if (root) return { root: root % 12, quality };
+  }
+  return null;
+}
+
+/** The triad is on top, or just under the melody. */
+function layout(notes, { topNote }) {
+  const splits = notes[notes.length - 1] === topNote ? [3, 4] : [3];
+  const layouts = splits.map((count) => {
+    const split = Math.max(0, notes.length - count);
+    return { split, triad: triadOf(notes.slice(split, split + 3)) };
+  });
+  return layouts.find(({ triad }) => triad) ?? {};
+}
+
+export const UPPER_STRUCTURE = fixedFamily({
+  shapesOf,
+  register: { bass: [41, 59], top: [62, 86], idealTop: 71 },
+  colour: 'rich',
+  layout,
+});

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { anyChord, seeded } from '../../../testing/engine/arbitraries.js';
-import { checkFamily, isMuddy } from '../../../testing/engine/invariants.js';
-import { chord, steps, written } from '../../../testing/engine/notation.js';
-import { editChord, FAMILIES, familiesFor, leadVoices, listVoicings } from '../index.js';
+import { anyChord, seeded } from '../../../../testing/engine/arbitraries.js';
+import { checkFamily, isMuddy } from '../../../../testing/engine/invariants.js';
+import { chord, steps, written } from '../../../../testing/engine/notation.js';
+import { editChord, FAMILIES, familiesFor, leadVoices, listVoicings } from '../../index.js';
 
 const ROOTS = Array.from({ length: 12 }, (_, root) => root);
 

@@ -1,0 +1,41 @@
+import { twoHandSplit } from '../hands.js';
+import { stackedFifths } from '../pianist/fifths.js';
+import { bySemitone } from '../pianist/habits.js';
+import { likeliest } from '../pianist/search.js';
+import { searchesFor } from '../pianist/searches.js';
+import { judge } from '../pianist/taste.js';
+import { cheapestRows, distinctRows, shiftedRows, withNotes, withoutBass } from '../rows.js';
+
+// With no melody far more voicings are likely, so it takes more of them to see what is typical.
+const FOUND_FREELY_PER_ROW = 2;
+
+function find(ask, weights, count) {
+  for (const search of searchesFor(ask, weights)) {
+    const found = likeliest(search, count);
+    if (found.length === 0) continue;
+    const [{ score }] = found;
+    const fifths = stackedFifths(search).map((notes) => ({ notes, score }));
+    return fifths.length > 0 ? distinctRows([...fifths, ...found]) : found;
+  }
+  return [];
+}
+
+/** A Family that generates its voicings, and ranks them by weights `fitted` to pianists. */
+export function fittedFamily(fitted, { idealTop } = {}) {
+  let weights = null;
+  function rowsAmong(count, ask) {
+    const found = find(ask, (weights ??= bySemitone(fitted)), count);
+    const rows = cheapestRows(judge(found, ask, idealTop));
+    return ask.hasBass
+      ? rows
+      : distinctRows(rows.map((row) => withNotes(row, withoutBass(row.notes))));
+  }
+  return {
+    suits: () => true,
+    rows: (ask, count) =>
+      shiftedRows(rowsAmong(FOUND_FREELY_PER_ROW * count, ask), ask.chord.octaveShift),
+    rowsUnder: (ask, count) => rowsAmong(count, ask),
+    smoothRows: 12,
+    layout: (notes, { hasBass }) => (hasBass ? { split: twoHandSplit(notes) } : {}),
+  };
+}
