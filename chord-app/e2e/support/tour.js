@@ -43,7 +43,10 @@ export async function tourAsPro(app, visit) {
   await visit('designer');
   await tap(w.designer.stop);
   await app.exportMidi();
-  await app.typeChart('C | Dm Em F');
+  await app.typeChart('Intro: H7 Gx7 e');
+  await visit('preview');
+  await tap(w.common.cancel);
+  await app.typeChart('C9b9');
   await app.unfold(w.voicing.label);
   await app.choice(w.family.twoHand).tap();
   await visit('designer-voicing');

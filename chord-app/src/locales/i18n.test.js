@@ -2,7 +2,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { LANGUAGES } from '../constants/languages';
-import { FAMILIES, LEADINGS, REACHES, SPELLINGS, SPREADS, STYLES } from '../engine';
+import {
+  COLOURS,
+  FAMILIES,
+  LEADINGS,
+  NOTATIONS,
+  PRESETS,
+  REACHES,
+  SPELLINGS,
+  SPREADS,
+  STYLES,
+} from '../engine';
 import i18n from './i18n';
 
 const flatten = (value, key) =>
@@ -50,8 +60,11 @@ test('every key that the code names exists', () => {
     ])
     .map(([, key]) => key);
   const listed = Object.entries({
+    colour: COLOURS,
     family: FAMILIES,
     leading: LEADINGS,
+    preset: Object.keys(PRESETS),
+    'preview.notation': NOTATIONS,
     reach: REACHES,
     spelling: SPELLINGS,
     spread: SPREADS,

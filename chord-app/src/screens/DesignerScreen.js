@@ -10,6 +10,7 @@ import DesignerPage from '../components/designer/DesignerPage';
 import GrooveControls from '../components/designer/GrooveControls';
 import KeyControl from '../components/designer/KeyControl';
 import PlayheadKeyboard from '../components/designer/PlayheadKeyboard';
+import PresetChips from '../components/designer/PresetChips';
 import { TIMELINE_HEIGHT } from '../components/designer/StepCard';
 import StepSheet from '../components/designer/StepSheet';
 import StepStrip from '../components/designer/StepStrip';
@@ -21,7 +22,7 @@ import ReadingColumn from '../components/ReadingColumn';
 import { COLORS, SPACE } from '../constants/tokens';
 import { passGate, useLocks } from '../stores/gate';
 import { stopSound } from '../stores/playbackStore';
-import { changeProgression } from '../stores/progressionsStore';
+import { changeProgression, choosePreset } from '../stores/progressionsStore';
 import { usePiece } from '../stores/voicedSteps';
 
 export default function DesignerScreen({ navigation, route }) {
@@ -72,6 +73,12 @@ export default function DesignerScreen({ navigation, route }) {
         </View>
         {/* The sheet covers these, so they get out of the way of screen readers too. */}
         <View style={editing ? styles.covered : styles.fill}>
+          <PresetChips
+            voicing={progression.voicing}
+            locked={locked}
+            onSelect={(preset) => choosePreset(id, preset)}
+            style={styles.presets}
+          />
           <ReadingColumn>
             <ChartField progressionId={id} locked={locked} />
             <KeyControl id={id} locked={locked} />
@@ -91,6 +98,7 @@ export default function DesignerScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  presets: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   covered: { display: 'none' },
   timeline: {
     flexDirection: 'row',

@@ -41,6 +41,7 @@ const WALK = {
     ],
   },
   bass: { taps: [['More', 'F♯']], actions: [edit({ bass: 2 }), typed('C/Bb')] },
+  omit: { taps: [], actions: [typed('C(no5)')] },
   voicingRank: { taps: [], actions: [() => chords.pickVoicing(row(3), 'standard')] },
   family: {
     taps: [['Explorer', 'Two hands']],

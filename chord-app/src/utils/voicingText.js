@@ -2,6 +2,9 @@ import { noteDegrees, noteNames } from '../engine';
 
 export const DOT = ' · ';
 
+/** '+1', '0', '−2' */
+export const signed = (number) => (number > 0 ? `+${number}` : `${number}`.replace('-', '−'));
+
 export const spelledNotes = (chord, notes, options) => noteNames(chord, notes, options).join('  ');
 
 /** A long symbol, with invisible places to wrap between its parts and not inside them. */

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { inversionCount, MAX_INVERSION, SPREADS } from '../../engine';
 import { useLocks } from '../../stores/gate';
+import { signed } from '../../utils/voicingText';
 import AppText from '../AppText';
 import ChipGroup from '../ChipGroup';
 import Stepper from '../Stepper';
 
 const INVERSIONS = Array.from({ length: MAX_INVERSION + 1 }, (_, inversion) => inversion);
-
-const signed = (number) => (number > 0 ? `+${number}` : `${number}`.replace('-', '−'));
 
 /** How a chord lies on the keys: its inversion, spread and octave. */
 export default function ShapeControls({ chord, onChange, onShift }) {

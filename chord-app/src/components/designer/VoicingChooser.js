@@ -1,13 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exploreVoicings, topNoteChoices } from '../../engine';
+import { exploreVoicings, MELODY_RANGE } from '../../engine';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { nameWithOctave, spelledNotes } from '../../utils/voicingText';
 import ChipGroup from '../ChipGroup';
 import ErrorText from '../ErrorText';
 
 const AUTO = 'auto';
+const TOP_NOTES = Array.from(
+  { length: MELODY_RANGE.max - MELODY_RANGE.min + 1 },
+  (_, index) => MELODY_RANGE.min + index
+);
 
 /** Pins a step's voicing or its top note, or leaves either to voice-leading. */
 export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, onTopNote }) {
@@ -15,8 +19,11 @@ export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, o
   const reach = useSettingsStore((settings) => settings.reach);
   const { chord, topNote } = step;
   const { family, pinned, voicing, missedTopNote } = voiced;
-  const listed = useMemo(() => exploreVoicings(chord, { family, reach }), [chord, family, reach]);
-  const tops = useMemo(() => topNoteChoices(chord, { family, reach }), [chord, family, reach]);
+  const bass = voicing.bass !== null;
+  const listed = useMemo(
+    () => exploreVoicings(chord, { family, reach, bass }),
+    [chord, family, reach, bass]
+  );
 
   // What sounded when the list was made comes first, so that one tap pins it. It stays there, so
   // that the chips do not move while they are tried. A free user is shown no other.
@@ -26,7 +33,8 @@ export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, o
   const hasMoved = pinned ? !isListed(voicing.id) : first.voicing.id !== voicing.id;
   if (isOldChord || hasMoved) setFirst(voiced);
   const rows = [first, ...listed.filter((row) => !locked && row.voicing.id !== first.voicing.id)];
-  const topChoices = topNote === null || tops.includes(topNote) ? tops : [topNote, ...tops];
+  const topChoices =
+    topNote === null || TOP_NOTES.includes(topNote) ? TOP_NOTES : [topNote, ...TOP_NOTES];
   const auto = { value: AUTO, label: t('step.auto'), locked };
   return (
     <>
@@ -44,7 +52,7 @@ export default function VoicingChooser({ step, voiced, locked, onPin, onUnpin, o
         ]}
         selected={pinned ? voicing.id : AUTO}
         onSelect={(id) =>
-          id === AUTO ? onUnpin() : onPin(rows.find((row) => row.voicing.id === id))
+          id === AUTO ? onUnpin() : onPin({ ...rows.find((row) => row.voicing.id === id), family })
         }
       />
       <ChipGroup

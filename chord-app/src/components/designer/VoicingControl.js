@@ -1,42 +1,55 @@
 import { useTranslation } from 'react-i18next';
 
-import { FAMILIES, LEADINGS } from '../../engine';
-import { DOT } from '../../utils/voicingText';
+import { colourOf, COLOURS, FAMILIES, inFamily, LEADINGS, VOICING_CHOICES } from '../../engine';
+import { DOT, signed } from '../../utils/voicingText';
 import ChipGroup from '../ChipGroup';
 import FamilyChips from '../chord/FamilyChips';
 import Disclosure from '../Disclosure';
 import SwitchRow from '../SwitchRow';
 
-/** A progression's Voicing setting: family, leading and automatic inversions. */
+/** A progression's Voicing setting in detail: all that a preset sets at once. */
 export default function VoicingControl({ voicing, locked, onChange }) {
   const { t } = useTranslation();
-  const { family, leading, autoInversions } = voicing;
+  const { family, leading, autoInversions, register, bass } = voicing;
+  const colour = colourOf(voicing);
   const change = (changes) => onChange({ voicing: { ...voicing, ...changes } });
   const summary = [
     t(`family.${family}`),
     t(`leading.${leading}`),
-    autoInversions && t('voicing.autoInversions'),
+    colour !== 'plain' && t(`colour.${colour}`),
+    register !== 0 && `${t('voicing.register')} ${signed(register)}`,
+    !bass && t('voicing.noBass'),
+    bass && autoInversions && t('voicing.autoInversions'),
   ];
+  const chips = (field, values, labelOf, selected) => (
+    <ChipGroup
+      label={t(`voicing.${field}`)}
+      columns={values.length}
+      options={values.map((value) => ({ value, label: labelOf(value), locked }))}
+      selected={selected}
+      onSelect={(value) => change({ [field]: value })}
+    />
+  );
+  const toggle = (field) => (
+    <SwitchRow
+      label={t(`voicing.${field}`)}
+      value={voicing[field]}
+      locked={locked}
+      onChange={(value) => change({ [field]: value })}
+    />
+  );
   return (
     <Disclosure label={t('voicing.label')} summary={summary.filter(Boolean).join(DOT)}>
       <FamilyChips
         families={FAMILIES}
         selected={family}
-        onSelect={(value) => change({ family: value })}
+        onSelect={(value) => onChange({ voicing: inFamily(voicing, value) })}
       />
-      <ChipGroup
-        label={t('voicing.leading')}
-        columns={2}
-        options={LEADINGS.map((value) => ({ value, label: t(`leading.${value}`), locked }))}
-        selected={leading}
-        onSelect={(value) => change({ leading: value })}
-      />
-      <SwitchRow
-        label={t('voicing.autoInversions')}
-        value={autoInversions}
-        locked={locked}
-        onChange={(value) => change({ autoInversions: value })}
-      />
+      {chips('leading', LEADINGS, (value) => t(`leading.${value}`), leading)}
+      {chips('colour', COLOURS, (value) => t(`colour.${value}`), colour)}
+      {chips('register', VOICING_CHOICES.register, signed, register)}
+      {toggle('bass')}
+      {bass && toggle('autoInversions')}
     </Disclosure>
   );
 }

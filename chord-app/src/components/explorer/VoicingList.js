@@ -5,6 +5,7 @@ import { SPACE } from '../../constants/tokens';
 import { useLocks } from '../../stores/gate';
 import { useScreenShape } from '../../utils/useScreenShape';
 import LockedRow from './LockedRow';
+import { useReadyRows } from './useReadyRows';
 import VoicingRow from './VoicingRow';
 
 // The least that a row, and all that is not rows, take of the screen's height.
@@ -23,6 +24,7 @@ export default function VoicingList({ rows, lockedCount, shown, homeId, range, o
   // New rows are drawn in two goes: those in view at once, and the rest in the background.
   const isSettled = useDeferredValue(rows) === rows;
   const list = useRef(null);
+  const onViewableItemsChanged = useReadyRows(rows);
   const scrolled = useRef(false);
   useEffect(() => {
     if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
@@ -59,6 +61,7 @@ export default function VoicingList({ rows, lockedCount, shown, homeId, range, o
       initialNumToRender={linesInView}
       maxToRenderPerBatch={2}
       windowSize={5}
+      onViewableItemsChanged={onViewableItemsChanged}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       contentContainerStyle={styles.list}
     />
