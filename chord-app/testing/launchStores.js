@@ -81,7 +81,7 @@ export const lastToast = (app) => app.useToastStore.getState().toast?.message;
 
 /** Every progression, opened: 'Cadence 100: Dm7 G7 Cmaj7'. */
 export async function everything(app) {
-  const records = await Promise.all(app.allSummaries().map(({ id }) => app.openPiece(id)));
+  const records = await Promise.all(app.allSummaries().map(({ id }) => app.openProgression(id)));
   return records
     .map(({ progression: { name, tempo }, steps }) => {
       const symbols = steps.map(({ chord }) => (chord ? chordSymbol(chord) : 'N.C.'));

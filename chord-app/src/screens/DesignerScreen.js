@@ -23,7 +23,7 @@ import { COLORS, SPACE } from '../constants/tokens';
 import { passGate, useLocks } from '../stores/gate';
 import { stopSound } from '../stores/playbackStore';
 import { changeProgression, choosePreset } from '../stores/progressionsStore';
-import { usePiece } from '../stores/voicedSteps';
+import { useProgression } from '../stores/voicedSteps';
 
 export default function DesignerScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -31,9 +31,9 @@ export default function DesignerScreen({ navigation, route }) {
   const locked = useLocks()('editProgressions');
   const [stepId, setStepId] = useState(null);
   const [editing, setEditing] = useState(false);
-  const progression = usePiece(id, ({ progression: { updatedAt, ...fields } }) => fields);
-  const empty = usePiece(id, ({ steps }) => steps.length === 0);
-  const stepExists = usePiece(id, ({ steps }) => steps.some((step) => step.id === stepId));
+  const progression = useProgression(id, ({ progression: { updatedAt, ...fields } }) => fields);
+  const empty = useProgression(id, ({ steps }) => steps.length === 0);
+  const stepExists = useProgression(id, ({ steps }) => steps.some((step) => step.id === stepId));
   useEffect(() => navigation.addListener('beforeRemove', () => stopSound()), [navigation]);
   // Another browser window may delete the progression.
   const gone = !progression;

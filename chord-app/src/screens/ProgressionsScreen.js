@@ -16,7 +16,7 @@ import { passGate, useLocks } from '../stores/gate';
 import {
   createProgression,
   duplicateProgression,
-  openPiece,
+  openProgression,
   useProgressionsStore,
 } from '../stores/progressionsStore';
 import { shieldTap } from '../stores/tapShield';
@@ -35,7 +35,7 @@ export default function ProgressionsScreen({ navigation }) {
   const list = useRef(null);
 
   const open = async (id) => {
-    if (id && (await openPiece(id))) navigation.navigate('Designer', { id });
+    if (id && (await openProgression(id))) navigation.navigate('Designer', { id });
   };
   const create = () => {
     const id = navigation.isFocused() && createProgression();

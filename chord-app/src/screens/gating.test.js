@@ -72,7 +72,7 @@ const WALK = {
       () => progressions.deleteProgression('waltz'),
       () => steps.addCurrentChord(ID),
       () => steps.addChart(ID, 'C'),
-      () => steps.transposePiece(ID, 1),
+      () => steps.transposeProgression(ID, 1),
       () => steps.changeStep(ID, STEP, { durationBeats: 1 }),
       () => steps.changeStepChord(ID, STEP, { quality: 'maj' }),
       () => steps.shiftStep(ID, STEP, 1),
@@ -124,7 +124,7 @@ describe.each(Object.entries(WALK))('%s', (_, { taps, actions }) => {
   if (actions.length === 0) return;
   test('is refused by each store action', async () => {
     await launchApp({ storage: SAVED_SONGS });
-    await act(() => progressions.openPiece(ID));
+    await act(() => progressions.openProgression(ID));
     for (const action of actions) {
       act(() => changeSettings({ lastChord: DEFAULT_CHORD }));
       await act(revokePro);

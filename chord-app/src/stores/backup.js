@@ -5,7 +5,7 @@ import SharingService from '../services/sharing/SharingService';
 import { backupFileName, readBackup, writeBackup } from '../services/storage/backupFile';
 import { summaryOf } from '../services/storage/progressionRecord';
 import StorageService from '../services/storage/StorageService';
-import { allSummaries, pieceOf, setSummaries, takenNames } from './progressionState';
+import { allSummaries, recordOf, setSummaries, takenNames } from './progressionState';
 import { copyName, copyOf, loadStored, newId } from './progressionSync';
 import { defaultSettings, keepSettings, useSettingsStore } from './settingsStore';
 
@@ -20,7 +20,7 @@ const failure = (message, values) => ({ message, values, failed: true });
 const counted = (count, notice) => (count > 0 ? [{ ...notice, values: { count } }] : []);
 
 /** Work that is not yet saved counts too. Gives nothing for a progression that cannot be read. */
-const recordNow = async (id) => pieceOf(id) ?? (await loadStored(id)).record;
+const recordNow = async (id) => recordOf(id) ?? (await loadStored(id)).record;
 
 export async function backUp() {
   const all = await Promise.all(allSummaries().map(({ id }) => recordNow(id)));

@@ -38,12 +38,12 @@ test('without Pro, a backup carries everything to a new phone, note for note', a
     ...BACKUP_2,
     createdAt: old.useSettingsStore.getState().backedUpAt,
   });
-  const records = await Promise.all(['cadence', 'waltz'].map(old.openPiece));
+  const records = await Promise.all(['cadence', 'waltz'].map(old.openProgression));
 
   const disk = createDisk();
   expect(await restore(await launchStores(disk, { pro: false }), text)).toEqual(added(2));
   const app = await relaunch(disk);
-  expect(await Promise.all(['cadence', 'waltz'].map(app.openPiece))).toEqual(records);
+  expect(await Promise.all(['cadence', 'waltz'].map(app.openProgression))).toEqual(records);
   expect(app.useSettingsStore.getState()).toMatchObject({ ...BACKUP_2.settings, backedUpAt: null });
 });
 
@@ -77,13 +77,13 @@ test.each([
     const disk = createDisk(asStored(VERSION_2));
     const app = await launchStores(disk);
     expect(await restore(app)).toEqual(NOTHING_NEW);
-    await app.openPiece('cadence');
+    await app.openProgression('cadence');
     await edit(app);
-    const mine = app.pieceOf('cadence');
+    const mine = app.recordOf('cadence');
     expect(await Promise.all([restore(app), restore(app)])).toEqual([added(1), NOTHING_NEW]);
     const next = await relaunch(disk);
     expect(await restore(next)).toEqual(NOTHING_NEW);
-    expect([listOf(next).sort(), await next.openPiece('cadence')]).toEqual([
+    expect([listOf(next).sort(), await next.openProgression('cadence')]).toEqual([
       [...both, WALTZ],
       mine,
     ]);
@@ -114,7 +114,7 @@ test('a file unlocks nothing, whatever it says', async () => {
   const settings = { status: 'pro', problem: 'newer', lastChord: DEFAULT_CHORD, lastVoicing };
   const app = await launchStores(createDisk(), { pro: false });
   await restore(app, JSON.stringify({ ...BACKUP_2, settings, entitlement: { status: 'pro' } }));
-  await app.openPiece('cadence');
+  await app.openProgression('cadence');
   expect(app.changeProgression('cadence', { tempo: 90 })).toBe(false);
   expect([app.currentChord().isPicked, app.useSettingsStore.getState().problem]).toEqual([
     false,

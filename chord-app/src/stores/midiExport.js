@@ -1,14 +1,14 @@
 import { midiFile, midiFileName } from '../engine';
 import SharingService from '../services/sharing/SharingService';
 import { passGate } from './gate';
-import { pieceOf } from './progressionsStore';
+import { recordOf } from './progressionsStore';
 import { shieldTap } from './tapShield';
 import { showToast } from './toastStore';
 
 export async function exportProgression(id) {
   shieldTap();
   if (!passGate('exportMidi')) return;
-  const { progression, steps, voicings } = pieceOf(id);
+  const { progression, steps, voicings } = recordOf(id);
   const bytes = midiFile(progression, steps, { voicings });
   try {
     await SharingService.shareMidi({ fileName: midiFileName(progression.name), bytes });

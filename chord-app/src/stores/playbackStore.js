@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import SoundService from '../services/sound/SoundService';
-import { pieceOf, useProgressionsStore } from './progressionsStore';
+import { recordOf, useProgressionsStore } from './progressionsStore';
 import { useSettingsStore } from './settingsStore';
 import { voicedSteps } from './voicedSteps';
 
@@ -20,8 +20,8 @@ export const { dampKey, playChord, playKey, stop: stopSound } = SoundService;
 export const { prepareChord, prepareChords, prepareKeys } = SoundService;
 
 /** A step's `{ chord, voicing }`, or null for a rest or a step that is not there. */
-function voicedStep(piece, stepId) {
-  const found = voicedSteps(piece)[piece.steps.findIndex((step) => step.id === stepId)];
+function voicedStep(record, stepId) {
+  const found = voicedSteps(record)[record.steps.findIndex((step) => step.id === stepId)];
   return found?.voicing ? found : null;
 }
 
@@ -30,7 +30,7 @@ export function playProgression(id, { fromStepId } = {}) {
   // Whatever was playing reports its end now, before this one is marked as playing.
   stopSound();
   setState({ playingId: id });
-  SoundService.play(pieceOf(id), {
+  SoundService.play(recordOf(id), {
     fromStepId,
     onPosition: ({ stepId, beat, song }) =>
       setState({ stepId, beat, sounding: voicedStep(song, stepId) }),
@@ -49,14 +49,14 @@ export function playOnce(song, { onPosition, onEnd } = {}) {
 
 /** Sounds one step's voicing, unless the progression is playing and will get to it. */
 export function auditionStep(id, stepId) {
-  const step = voicedStep(pieceOf(id), stepId);
+  const step = voicedStep(recordOf(id), stepId);
   if (step && !getState().playingId) playChord(step.voicing.notes);
 }
 
-useProgressionsStore.subscribe(({ pieces }, before) => {
+useProgressionsStore.subscribe(({ records }, before) => {
   const { playingId } = getState();
-  if (!playingId || pieces[playingId] === before.pieces[playingId]) return;
-  if (pieces[playingId]) SoundService.update(pieces[playingId]);
+  if (!playingId || records[playingId] === before.records[playingId]) return;
+  if (records[playingId]) SoundService.update(records[playingId]);
   else stopSound();
 });
 

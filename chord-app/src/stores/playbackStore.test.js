@@ -7,7 +7,7 @@ let app, speaker, ids;
 beforeEach(async () => {
   app = { ...(await launchStores(createDisk(SAVED_SONGS))), ...require('./playbackStore') };
   speaker = require('../../testing/fakes/expoAudio').fakeAudio;
-  const { steps } = await app.openPiece(ID);
+  const { steps } = await app.openProgression(ID);
   ids = steps.map((step) => step.id);
   ids.forEach((id) => app.changeStep(ID, id, { durationBeats: 4 }));
   app.changeProgression(ID, { tempo: 240, style: 'block', loop: false, countIn: false });
@@ -17,7 +17,7 @@ afterEach(() => app.stopSound());
 
 const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const state = () => app.usePlaybackStore.getState();
-const voiced = (index) => app.voicedSteps(app.pieceOf(ID))[index];
+const voiced = (index) => app.voicedSteps(app.recordOf(ID))[index];
 
 test('nothing sounds in the count-in, and then the chosen step does', async () => {
   app.changeProgression(ID, { countIn: true });

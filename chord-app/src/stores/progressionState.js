@@ -4,13 +4,13 @@ import { summaryOf } from '../services/storage/progressionRecord';
 
 /**
  * `summaries` lists every progression, last edited first, and is null until loaded. One that cannot
- * be read has a `problem`. `pieces` holds the ProgressionRecord of those opened so far, by id.
+ * be read has a `problem`. `records` holds the ProgressionRecord of those opened so far, by id.
  */
-export const useProgressionsStore = create(() => ({ summaries: null, pieces: {} }));
+export const useProgressionsStore = create(() => ({ summaries: null, records: {} }));
 
 const { getState, setState } = useProgressionsStore;
 
-export const pieceOf = (id) => getState().pieces[id];
+export const recordOf = (id) => getState().records[id];
 export const allSummaries = () => getState().summaries;
 export const isListed = (id) => allSummaries().some((summary) => summary.id === id);
 export const takenNames = () =>
@@ -27,12 +27,12 @@ export function hold(record) {
   const { id } = record.progression;
   setState({
     summaries: newestFirst([summaryOf(record), ...allBut(id)]),
-    pieces: { ...getState().pieces, [id]: record },
+    records: { ...getState().records, [id]: record },
   });
 }
 
 /** Closes a progression, and lists it under `summary` or not at all. */
 export function release(id, summary) {
-  const { [id]: closed, ...pieces } = getState().pieces;
-  setState({ summaries: newestFirst(allBut(id).concat(summary ?? [])), pieces });
+  const { [id]: closed, ...records } = getState().records;
+  setState({ summaries: newestFirst(allBut(id).concat(summary ?? [])), records });
 }

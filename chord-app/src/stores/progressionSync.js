@@ -7,7 +7,7 @@ import StorageService from '../services/storage/StorageService';
 import { nameOfCopy } from '../utils/typedText';
 import {
   hold,
-  pieceOf,
+  recordOf,
   release,
   setSummaries,
   takenNames,
@@ -37,16 +37,16 @@ export const copyOf = (record, fields) => ({
 /** Takes a progression as storage has it, after another window has written it. */
 export async function follow(id) {
   const { record, summary, waiting } = await loadStored(id);
-  if (waiting || (record && isEqual(record, pieceOf(id)))) return;
+  if (waiting || (record && isEqual(record, recordOf(id)))) return;
   // Undo would otherwise take the other window's work away too.
   forgetHistory(id);
-  if (record && pieceOf(id)) hold(record);
+  if (record && recordOf(id)) hold(record);
   else release(id, summary);
 }
 
 /** Both windows have changed a progression. The other keeps it, and this one's becomes a copy. */
 function keepBoth(id) {
-  const mine = pieceOf(id);
+  const mine = recordOf(id);
   if (!mine) return;
   const name = copyName(mine.progression.name);
   follow(id);
@@ -64,14 +64,14 @@ export function keep(record) {
 async function migrate(ids) {
   for (const id of ids) {
     await new Promise((resolve) => setTimeout(resolve, MIGRATION_PAUSE_MS));
-    if (!pieceOf(id)) await loadStored(id);
+    if (!recordOf(id)) await loadStored(id);
   }
 }
 
 export async function loadProgressions() {
   const { summaries, older } = await StorageService.loadList();
   setSummaries(summaries);
-  const open = useProgressionsStore.getState().pieces;
+  const open = useProgressionsStore.getState().records;
   Object.values(open).forEach(hold);
   await Promise.all(Object.keys(open).map(follow));
   migrate(older);

@@ -7,7 +7,7 @@ import { hasPro, passGate } from './gate';
 import {
   hold,
   isListed,
-  pieceOf,
+  recordOf,
   release,
   takenNames,
   useProgressionsStore,
@@ -18,7 +18,7 @@ import { changeSettings, useSettingsStore } from './settingsStore';
 import { hideToast, showToast } from './toastStore';
 import { forgetHistory, remember, travel } from './undoStore';
 
-export { newId, pieceOf, useProgressionsStore };
+export { newId, recordOf, useProgressionsStore };
 
 const DEFAULTS = {
   tempo: 100,
@@ -40,9 +40,9 @@ const keepAsEdited = (record) =>
  * The one way in which an open progression is edited. It checks `{ progression, steps }`, leads it,
  * saves it and makes it undoable. Gives false if the edit is refused.
  */
-export function savePiece(edited) {
+export function saveProgression(edited) {
   if (!passGate('editProgressions')) return false;
-  const before = pieceOf(edited.progression.id);
+  const before = recordOf(edited.progression.id);
   const after = before && editedRecord(before, edited, settings().reach);
   if (after && after !== before) {
     remember(before);
@@ -52,7 +52,7 @@ export function savePiece(edited) {
 }
 
 function goTo(direction, id) {
-  const record = passGate('editProgressions') && travel(direction, pieceOf(id));
+  const record = passGate('editProgressions') && travel(direction, recordOf(id));
   if (!record) return false;
   // A toast's own Undo speaks of a state that is now gone.
   hideToast();
@@ -74,19 +74,19 @@ function fitToReach(record) {
 
 useSettingsStore.subscribe(({ reach }, before) => {
   if (reach !== before.reach)
-    Object.values(useProgressionsStore.getState().pieces).forEach(fitToReach);
+    Object.values(useProgressionsStore.getState().records).forEach(fitToReach);
 });
 
 /** Brings a progression into memory. Gives its record, or null after saying why not. */
-export async function openPiece(id) {
-  const { record, summary } = pieceOf(id) ? {} : await loadStored(id);
-  if (!pieceOf(id) && isListed(id)) {
+export async function openProgression(id) {
+  const { record, summary } = recordOf(id) ? {} : await loadStored(id);
+  if (!recordOf(id) && isListed(id)) {
     if (record) hold(record);
     else release(id, summary);
     if (summary?.problem) showToast(`progressions.cannotOpen.${summary.problem}`, { long: true });
     if (record) fitToReach(record);
   }
-  return pieceOf(id) ?? null;
+  return recordOf(id) ?? null;
 }
 
 /** Gives the new progression's id, or null. */
@@ -102,7 +102,7 @@ export function createProgression() {
 
 /** Gives the copy's id, or null. */
 export async function duplicateProgression(original) {
-  const record = passGate('editProgressions') && (await openPiece(original));
+  const record = passGate('editProgressions') && (await openProgression(original));
   if (!record) return null;
   const id = newId();
   keepAsEdited(copyOf(record, { id, name: copyName(record.progression.name), createdAt: now() }));
@@ -111,9 +111,12 @@ export async function duplicateProgression(original) {
 
 /** Changes fields of an open progression. Gives false if that is refused. */
 export function changeProgression(id, changes) {
-  const { progression, steps } = pieceOf(id);
+  const { progression, steps } = recordOf(id);
   const changed = { ...progression, ...changes };
-  return savePiece({ progression: { ...changed, beatsPerBar: barBeats(changed.style) }, steps });
+  return saveProgression({
+    progression: { ...changed, beatsPerBar: barBeats(changed.style) },
+    steps,
+  });
 }
 
 /** Gives a progression a preset's voicing, which new progressions then start with too. */
@@ -124,7 +127,7 @@ export function choosePreset(id, preset) {
 }
 
 export async function renameProgression(id, name) {
-  if (await openPiece(id)) changeProgression(id, { name });
+  if (await openProgression(id)) changeProgression(id, { name });
 }
 
 export async function deleteProgression(id) {

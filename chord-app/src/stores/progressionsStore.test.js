@@ -6,13 +6,13 @@ const ID = 'cadence';
 
 test('values out of range are refused, and a waltz has three beats', async () => {
   const app = await launchStores(createDisk(SAVED_SONGS));
-  const { progression, steps } = await app.openPiece(ID);
+  const { progression, steps } = await app.openProgression(ID);
   const names = [' ', '\u200b', 'x'.repeat(61)].map((name) => ({ name }));
   for (const changes of [{ tempo: 241 }, { swing: -1 }, { voicing: { register: 3 } }, ...names]) {
     expect(app.changeProgression(ID, changes)).toBe(false);
   }
   for (const bad of [steps[0], { ...steps[0], id: 'new', durationBeats: 0 }]) {
-    expect(app.savePiece({ progression, steps: [...steps, bad] })).toBe(false);
+    expect(app.saveProgression({ progression, steps: [...steps, bad] })).toBe(false);
   }
   app.changeProgression(ID, { style: 'waltz', name: '🎹'.repeat(60) });
   await app.duplicateProgression(ID);
@@ -22,12 +22,12 @@ test('values out of range are refused, and a waltz has three beats', async () =>
 test('renaming to the same name changes nothing, not even the date', async () => {
   const disk = createDisk(SAVED_SONGS);
   const app = await launchStores(disk);
-  const before = await app.openPiece(ID);
+  const before = await app.openProgression(ID);
   await written();
   disk.beforeWrite = jest.fn();
   await app.renameProgression(ID, 'Cadence');
   await written();
-  expect(app.pieceOf(ID)).toBe(before);
+  expect(app.recordOf(ID)).toBe(before);
   expect(disk.beforeWrite).not.toHaveBeenCalled();
 });
 
@@ -42,14 +42,14 @@ test('a copy of "Route 66" is "Route 66 2", first in the list', async () => {
 test('a preset is kept for the next new progression, but only with Pro', async () => {
   const disk = createDisk(SAVED_SONGS);
   let app = await launchStores(disk);
-  await app.openPiece(ID);
+  await app.openProgression(ID);
   app.choosePreset(ID, 'jazz');
   app.setPro(false);
   expect(app.choosePreset(ID, 'close')).toBe(false);
   await written();
   app = await relaunch(disk);
-  expect((await app.openPiece(ID)).progression.voicing).toEqual(PRESETS.jazz);
-  expect(app.pieceOf(app.createProgression()).progression.voicing).toEqual(PRESETS.jazz);
+  expect((await app.openProgression(ID)).progression.voicing).toEqual(PRESETS.jazz);
+  expect(app.recordOf(app.createProgression()).progression.voicing).toEqual(PRESETS.jazz);
 });
 
 describe('notes that another engine led', () => {
@@ -59,7 +59,7 @@ describe('notes that another engine led', () => {
   const ledFor = (reach, { progression, steps }) =>
     leadVoices(steps, leadingOptions(progression, reach));
   const firstNotes = async (app, id = ID) =>
-    app.voicedSteps(await app.openPiece(id))[0].voicing.notes;
+    app.voicedSteps(await app.openProgression(id))[0].voicing.notes;
 
   let disk;
   let app;
@@ -72,7 +72,7 @@ describe('notes that another engine led', () => {
   test('are shown, exported and copied as they are', async () => {
     expect(await firstNotes(app)).toEqual(ODD);
     await app.exportProgression(ID);
-    const { progression, steps, voicings } = app.pieceOf(ID);
+    const { progression, steps, voicings } = app.recordOf(ID);
     const { fakeShareSheet } = require('../../testing/fakes/expoSharing');
     expect(fakeShareSheet.offers[0].bytes).toEqual(midiFile(progression, steps, { voicings }));
     expect(await firstNotes(app, await app.duplicateProgression(ID))).toEqual(ODD);
@@ -97,20 +97,20 @@ describe('notes that another engine led', () => {
     ['the voicing', () => app.choosePreset(ID, 'close')],
     ['the reach', () => app.changeSettings({ reach: 'tenth' })],
   ])('give way to a change of %s, and come back with Undo', async (_, edit) => {
-    const { voicings } = await app.openPiece(ID);
+    const { voicings } = await app.openProgression(ID);
     edit();
     const { reach } = app.useSettingsStore.getState();
-    expect(app.pieceOf(ID).voicings).toEqual(ledFor(reach, app.pieceOf(ID)));
+    expect(app.recordOf(ID).voicings).toEqual(ledFor(reach, app.recordOf(ID)));
     jest.advanceTimersByTime(1000);
     app.undo(ID);
     await written();
-    expect((await (await relaunch(disk)).openPiece(ID)).voicings).toEqual(voicings);
+    expect((await (await relaunch(disk)).openProgression(ID)).voicings).toEqual(voicings);
   });
 
   test('follow a reach that was chosen while they were closed, and keep their date', async () => {
     app.changeSettings({ reach: 'tenth' });
     await written();
-    const record = await (await relaunch(disk)).openPiece(ID);
+    const record = await (await relaunch(disk)).openProgression(ID);
     expect(record.voicings).toEqual(ledFor('tenth', record));
     expect(record.progression).toEqual(VERSION_2['steps:cadence'].progression);
     expect(await firstNotes(await relaunch(disk, { pro: false }))).toEqual(ODD);
@@ -137,12 +137,12 @@ describe('notes that another engine led', () => {
 
 test('an edit leaves the other steps, and what is said of them, the same objects', async () => {
   const app = await launchStores(createDisk(SAVED_SONGS));
-  const before = await app.openPiece(ID);
+  const before = await app.openProgression(ID);
   const [first, second, third] = app.voicedSteps(before);
   const steps = JSON.parse(JSON.stringify(before.steps));
   steps[2].chord.root = 9;
-  app.savePiece({ ...before, steps });
-  const after = app.pieceOf(ID);
+  app.saveProgression({ ...before, steps });
+  const after = app.recordOf(ID);
   expect(after.steps.map((step, i) => step === before.steps[i])).toEqual([true, true, false]);
   expect(app.voicedSteps(after).map((each) => [first, second, third].indexOf(each))).toEqual([
     0, 1, -1,

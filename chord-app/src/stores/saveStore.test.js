@@ -183,8 +183,8 @@ test('a damaged step marks its card on opening, and a read that failed can be tr
   jest.spyOn(disk, 'getAllKeys').mockRejectedValueOnce(new Error('database is locked'));
   const app = await launchStores(disk);
   jest.spyOn(disk, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
-  await Promise.all(['cadence', 'waltz'].map(app.openPiece));
+  await Promise.all(['cadence', 'waltz'].map(app.openProgression));
   expect(listOf(app)).toEqual(['Cadence: damaged', `${WALTZ}: damaged`]);
-  await app.openPiece('cadence');
+  await app.openProgression('cadence');
   expect(listOf(app)[0]).toBe('Cadence: 3');
 });

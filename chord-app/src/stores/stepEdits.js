@@ -3,25 +3,25 @@ import { chordSymbol, parseChart, transposeSteps } from '../engine';
 import { keepsVoicing, tryEdit, tryShift } from './chordEdits';
 import { currentChord } from './chordStore';
 import { passGate } from './gate';
-import { newId, pieceOf, savePiece } from './progressionsStore';
+import { newId, recordOf, saveProgression } from './progressionsStore';
 import { inSpelling, useSettingsStore } from './settingsStore';
 import { showToast } from './toastStore';
 import { voicedSteps } from './voicedSteps';
 
 // Edits to the steps of an open progression. Unless it says otherwise, each gives whether it did.
 
-const indexOf = (id, stepId) => pieceOf(id).steps.findIndex((step) => step.id === stepId);
-const fits = (id, count) => pieceOf(id).steps.length + count <= MAX_STEPS;
-const stepOf = (id, stepId) => pieceOf(id).steps[indexOf(id, stepId)];
+const indexOf = (id, stepId) => recordOf(id).steps.findIndex((step) => step.id === stepId);
+const fits = (id, count) => recordOf(id).steps.length + count <= MAX_STEPS;
+const stepOf = (id, stepId) => recordOf(id).steps[indexOf(id, stepId)];
 
 const NO_PIN = { voicingNotes: null, voicingFamily: null };
 const pinOf = (voicing, family) => ({ voicingNotes: voicing.notes, voicingFamily: family ?? null });
 const newStep = (fields) => ({ id: newId(), ...NO_PIN, topNote: null, ...fields });
 
 function spliceSteps(id, index, deleteCount, inserted = []) {
-  const steps = pieceOf(id).steps.slice();
+  const steps = recordOf(id).steps.slice();
   steps.splice(index, deleteCount, ...inserted);
-  return savePiece({ ...pieceOf(id), steps });
+  return saveProgression({ ...recordOf(id), steps });
 }
 
 function insertStep(id, index, step) {
@@ -34,7 +34,7 @@ function insertStep(id, index, step) {
 /** Adds the Builder's chord for one bar, pinned if leading would undo a choice made there. */
 export function addCurrentChord(id) {
   const { chord, voicing, family, isPicked } = currentChord();
-  const { progression, steps } = pieceOf(id);
+  const { progression, steps } = recordOf(id);
   const pin = (isPicked || chord.octaveShift !== 0) && pinOf(voicing, family);
   const step = newStep({ chord, ...pin, durationBeats: progression.beatsPerBar });
   return insertStep(id, steps.length, step);
@@ -46,7 +46,7 @@ export function addCurrentChord(id) {
  */
 export function addChart(id, text, { confirmed = false } = {}) {
   if (!passGate('editProgressions')) return { added: false };
-  const { progression, steps } = pieceOf(id);
+  const { progression, steps } = recordOf(id);
   const { beatsPerBar } = progression;
   const { notation } = useSettingsStore.getState();
   const { problem, ...chart } = parseChart(text, beatsPerBar, { notation });
@@ -61,12 +61,12 @@ export function addChart(id, text, { confirmed = false } = {}) {
 }
 
 /** Moves the whole progression by some semitones. */
-export const transposePiece = (id, semitones) =>
-  savePiece({ ...pieceOf(id), steps: transposeSteps(pieceOf(id).steps, semitones) });
+export const transposeProgression = (id, semitones) =>
+  saveProgression({ ...recordOf(id), steps: transposeSteps(recordOf(id).steps, semitones) });
 
 export function changeStep(id, stepId, changes) {
   const index = indexOf(id, stepId);
-  const step = { ...pieceOf(id).steps[index], ...changes };
+  const step = { ...recordOf(id).steps[index], ...changes };
   return spliceSteps(id, index, 1, [step]);
 }
 
@@ -91,16 +91,16 @@ export function unpinStep(id, stepId) {
 }
 
 export function shiftStep(id, stepId, direction) {
-  const voiced = voicedSteps(pieceOf(id))[indexOf(id, stepId)];
+  const voiced = voicedSteps(recordOf(id))[indexOf(id, stepId)];
   const shifted = voiced.chord && tryShift(voiced, direction);
   return Boolean(shifted) && pinStep(id, stepId, { ...shifted, family: voiced.family });
 }
 
 export function moveStep(id, from, to) {
-  const steps = pieceOf(id).steps.slice();
+  const steps = recordOf(id).steps.slice();
   if (!(from in steps && to in steps)) return false;
   steps.splice(to, 0, ...steps.splice(from, 1));
-  return savePiece({ ...pieceOf(id), steps });
+  return saveProgression({ ...recordOf(id), steps });
 }
 
 /** Moves a step one place earlier (-1) or later (1). */
@@ -109,12 +109,12 @@ export const nudgeStep = (id, stepId, direction) =>
 
 export function deleteStep(id, stepId) {
   const index = indexOf(id, stepId);
-  const step = pieceOf(id).steps[index];
+  const step = recordOf(id).steps[index];
   if (!step || !spliceSteps(id, index, 1)) return false;
   showToast('designer.deleted', {
     values: { symbol: chordSymbol(step.chord) },
     durationMs: UNDO_MS,
-    action: { label: 'common.undo', onPress: () => pieceOf(id) && insertStep(id, index, step) },
+    action: { label: 'common.undo', onPress: () => recordOf(id) && insertStep(id, index, step) },
   });
   return true;
 }

@@ -13,10 +13,10 @@ let app;
 beforeEach(async () => {
   disk = createDisk(SAVED_SONGS);
   app = await launchStores(disk);
-  await app.openPiece(ID);
+  await app.openProgression(ID);
 });
 
-const steps = () => app.pieceOf(ID).steps;
+const steps = () => app.recordOf(ID).steps;
 const pinOf = (stepId) => steps().find((step) => step.id === stepId).voicingNotes;
 
 test('an octave edit moves the notes that sound, and pins them', () => {
@@ -79,7 +79,7 @@ test('after any run of edits, a relaunch finds exactly what was on screen', asyn
   const at = (n) => steps()[n % steps().length].id;
   const EDITS = [
     () => app.addChart(ID, 'F#m7b5 B7alt | C/Bb N.C. Cbadd2'),
-    (n) => app.transposePiece(ID, (n % 5) - 2),
+    (n) => app.transposeProgression(ID, (n % 5) - 2),
     (n) => steps().length > 1 && app.deleteStep(ID, at(n)),
     () => {
       const { toast } = app.useToastStore.getState();
@@ -94,7 +94,7 @@ test('after any run of edits, a relaunch finds exactly what was on screen', asyn
     (n) =>
       app.changeProgression(ID, {
         voicing: {
-          ...app.pieceOf(ID).progression.voicing,
+          ...app.recordOf(ID).progression.voicing,
           family: n % 2 ? 'quartal' : 'standard',
           leading: 'smooth',
           autoInversions: n % 3 === 0,
@@ -105,12 +105,12 @@ test('after any run of edits, a relaunch finds exactly what was on screen', asyn
   for (const [index, [edit, n]] of moves.entries()) {
     edit(n);
     if (index % 50 !== 49) continue;
-    const shown = app.pieceOf(ID);
+    const shown = app.recordOf(ID);
     const sounded = app.voicedSteps(shown);
     await written();
     app = await launchStores(disk);
-    expect(await app.openPiece(ID)).toEqual(shown);
-    expect(app.voicedSteps(app.pieceOf(ID))).toEqual(sounded);
+    expect(await app.openProgression(ID)).toEqual(shown);
+    expect(app.voicedSteps(app.recordOf(ID))).toEqual(sounded);
   }
 });
 
@@ -127,7 +127,7 @@ test('a pin keeps its family until the pin goes', () => {
     voicing: { notes: [43, 53, 59] },
     family: 'shell',
   });
-  app.transposePiece(ID, 2);
+  app.transposeProgression(ID, 2);
   expect([pinOf(G7), family()]).toEqual([[45, 55, 61], 'shell']);
   app.unpinStep(ID, G7);
   expect(family()).toBeNull();

@@ -10,14 +10,14 @@ let app;
 beforeEach(async () => {
   disk = createDisk(SAVED_SONGS);
   app = await launchStores(disk);
-  await app.openPiece(ID);
+  await app.openProgression(ID);
 });
 
-const undated = (record = app.pieceOf(ID)) => ({
+const undated = (record = app.recordOf(ID)) => ({
   ...record,
   progression: { ...record.progression, updatedAt: null },
 });
-const tempo = () => app.pieceOf(ID).progression.tempo;
+const tempo = () => app.recordOf(ID).progression.tempo;
 const setTempo = (value) => app.changeProgression(ID, { tempo: value });
 
 test('every kind of edit is undone and redone exactly, and saved', async () => {
@@ -45,7 +45,7 @@ test('every kind of edit is undone and redone exactly, and saved', async () => {
   expect(app.redo(ID)).toBe(false);
   app.undo(ID);
   await written();
-  expect(undated(await (await relaunch(disk)).openPiece(ID))).toEqual(states.at(-2));
+  expect(undated(await (await relaunch(disk)).openProgression(ID))).toEqual(states.at(-2));
 });
 
 test('the last 200 edits can be undone', () => {
@@ -72,7 +72,7 @@ test('a new edit ends Redo, and each progression has its own history', async () 
   setTempo(110);
   await app.renameProgression('waltz', 'Other');
   app.undo(ID);
-  expect([tempo(), app.pieceOf('waltz').progression.name]).toEqual([100, 'Other']);
+  expect([tempo(), app.recordOf('waltz').progression.name]).toEqual([100, 'Other']);
   setTempo(120);
   expect(app.redo(ID)).toBe(false);
 });

@@ -35,12 +35,12 @@ export function voicedSteps(record) {
 }
 
 /** Part of an open progression, compared field by field so that other edits redraw nothing. */
-export const usePiece = (id, select) =>
-  useProgressionsStore(useShallow(({ pieces }) => pieces[id] && select(pieces[id])));
+export const useProgression = (id, select) =>
+  useProgressionsStore(useShallow(({ records }) => records[id] && select(records[id])));
 
 /** The same for one step: `select` gets `{ step, voiced, index, isLast }`. Null once it is gone. */
 export const useStep = (id, stepId, select) =>
-  usePiece(id, (record) => {
+  useProgression(id, (record) => {
     const index = record.steps.findIndex((step) => step.id === stepId);
     if (index < 0) return null;
     const isLast = index === record.steps.length - 1;

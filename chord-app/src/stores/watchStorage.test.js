@@ -25,7 +25,7 @@ async function openWindow(disk) {
   require('./watchStorage').watchStorage();
   const listener = mockListener;
   await migrated();
-  await app.openPiece(ID);
+  await app.openProgression(ID);
   const hear = (key) => {
     listener(key);
     return written();
@@ -68,7 +68,7 @@ test.each([
   await written();
   for (const key of keys(id)) await other.hear(key);
   expect(listOf(other).sort()).toEqual(['Progression 1: 0', 'Valse: 4']);
-  expect([other.pieceOf(ID), other.useSettingsStore.getState().pianoVolume]).toEqual([
+  expect([other.recordOf(ID), other.useSettingsStore.getState().pianoVolume]).toEqual([
     undefined,
     0.2,
   ]);
@@ -141,5 +141,5 @@ test('two windows that lead for a new reach make no copies', async () => {
   one.changeSettings({ reach: 'octave' });
   await written();
   await other.hear('settings');
-  expect([other.pieceOf(ID), listOf(other).length]).toEqual([one.pieceOf(ID), 2]);
+  expect([other.recordOf(ID), listOf(other).length]).toEqual([one.recordOf(ID), 2]);
 });

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
 import { chordSymbol, tonicOf } from '../../engine';
-import { transposePiece } from '../../stores/stepEdits';
-import { usePiece } from '../../stores/voicedSteps';
+import { transposeProgression } from '../../stores/stepEdits';
+import { useProgression } from '../../stores/voicedSteps';
 import AppText from '../AppText';
 import Stepper from '../Stepper';
 
 /** The progression's likeliest key, between buttons that move it by a semitone. */
 export default function KeyControl({ id, locked }) {
   const { t } = useTranslation();
-  const steps = usePiece(id, (piece) => piece.steps);
+  const steps = useProgression(id, (record) => record.steps);
   const tonic = steps && tonicOf(steps);
   if (!tonic) return null;
   return (
@@ -22,7 +22,7 @@ export default function KeyControl({ id, locked }) {
       <Stepper
         label={t('designer.key')}
         locked={locked}
-        onStep={(direction) => transposePiece(id, direction)}
+        onStep={(direction) => transposeProgression(id, direction)}
       >
         <AppText testID="key" aria-live="polite" music bold style={styles.value}>
           {chordSymbol(tonic)}

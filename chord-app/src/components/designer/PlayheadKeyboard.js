@@ -1,5 +1,5 @@
 import { usePlaybackStore } from '../../stores/playbackStore';
-import { usePiece, voicedSteps } from '../../stores/voicedSteps';
+import { useProgression, voicedSteps } from '../../stores/voicedSteps';
 import { rangeOf } from '../../utils/keyLayout';
 import Keyboard61 from '../chord/Keyboard61';
 
@@ -7,9 +7,9 @@ import Keyboard61 from '../chord/Keyboard61';
 export default function PlayheadKeyboard({ id, restingId }) {
   const playing = usePlaybackStore((state) => state.playingId === id);
   const sounding = usePlaybackStore((state) => state.sounding);
-  const piece = usePiece(id, (open) => ({ steps: open.steps, voiced: voicedSteps(open) }));
-  if (!piece?.steps.length) return <Keyboard61 />;
-  const { steps, voiced } = piece;
+  const record = useProgression(id, (open) => ({ steps: open.steps, voiced: voicedSteps(open) }));
+  if (!record?.steps.length) return <Keyboard61 />;
+  const { steps, voiced } = record;
   const range = rangeOf(voiced.map((each) => each.voicing));
   const resting = voiced[steps.findIndex((step) => step.id === restingId)] ?? voiced[0];
   const shown = playing ? sounding : resting;

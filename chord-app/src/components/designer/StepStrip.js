@@ -8,7 +8,7 @@ import { SPACE } from '../../constants/tokens';
 import FeedbackService from '../../services/FeedbackService';
 import { usePlaybackStore } from '../../stores/playbackStore';
 import { moveStep } from '../../stores/stepEdits';
-import { usePiece } from '../../stores/voicedSteps';
+import { useProgression } from '../../stores/voicedSteps';
 import { useScreenShape } from '../../utils/useScreenShape';
 import { useStableCallback } from '../../utils/useStableCallback';
 import StepCard, { CELL_WIDTH } from './StepCard';
@@ -19,7 +19,7 @@ const asKey = (stepId) => stepId;
 
 /** The timeline: scroll it, long-press and drag a card, or swipe one up. It follows the playhead. */
 export default function StepStrip({ id, selectedId, onOpen }) {
-  const stepIds = usePiece(id, ({ steps }) => steps.map((step) => step.id));
+  const stepIds = useProgression(id, ({ steps }) => steps.map((step) => step.id));
   const { width } = useScreenShape();
   const box = useRef(null);
   const list = useRef(null);

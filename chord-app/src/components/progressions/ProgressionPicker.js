@@ -5,8 +5,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
 import {
   createProgression,
-  openPiece,
-  pieceOf,
+  openProgression,
+  recordOf,
   useProgressionsStore,
 } from '../../stores/progressionsStore';
 import { addCurrentChord } from '../../stores/stepEdits';
@@ -22,10 +22,10 @@ export default function ProgressionPicker({ onClose, onOpen }) {
   const summaries = useProgressionsStore((state) => state.summaries);
   const addTo = async (id) => {
     onClose();
-    if (!id || !(await openPiece(id)) || !addCurrentChord(id)) return;
+    if (!id || !(await openProgression(id)) || !addCurrentChord(id)) return;
     showToast('builder.added', {
-      values: { name: pieceOf(id).progression.name },
-      action: { label: 'common.open', onPress: () => pieceOf(id) && onOpen(id) },
+      values: { name: recordOf(id).progression.name },
+      action: { label: 'common.open', onPress: () => recordOf(id) && onOpen(id) },
     });
   };
   return (

@@ -34,7 +34,7 @@ async function expectFormat1Whole(app) {
   for (const id of IDS) {
     const { progression, steps } = VERSION_1[`steps:${id}`];
     const voicing = { ...DEFAULT_VOICING, ...progression.voicing };
-    expect(await app.openPiece(id)).toEqual({
+    expect(await app.openProgression(id)).toEqual({
       progression: { ...progression, voicing, bassTrack: false },
       steps: steps.map((step) => ({ ...unplaced(step), voicingFamily: null })),
       voicings: leadVoices(steps, { ...voicing, loop: progression.loop, reach: 'tenth' }),
@@ -49,7 +49,7 @@ describe('format 1', () => {
     const { version, ...settings } = VERSION_1.settings;
     expect(app.useSettingsStore.getState()).toMatchObject({ ...settings, problem: null });
     await expectFormat1Whole(app);
-    expect(app.pieceOf('cadence').voicings).toEqual([
+    expect(app.recordOf('cadence').voicings).toEqual([
       [62, 65, 69, 72],
       [55, 62, 65, 67, 71],
       [60, 64, 67, 71],
@@ -121,7 +121,7 @@ describe('format 1', () => {
 describe('format 2', () => {
   const expectWhole = async (app, all) => {
     for (const { version, steps, ...fields } of all) {
-      expect(await app.openPiece(fields.progression.id)).toEqual({
+      expect(await app.openProgression(fields.progression.id)).toEqual({
         ...fields,
         steps: steps.map(unplaced),
         voicings: steps.map((step) => step.ledNotes),
@@ -149,7 +149,7 @@ describe('format 2', () => {
     const disk = createDisk(asStored(VERSION_1));
     const app = await launchStores(disk);
     jest.setSystemTime(new Date('2027-01-06T10:00:00Z'));
-    await Promise.all(IDS.map(app.openPiece));
+    await Promise.all(IDS.map(app.openProgression));
     app.changeSettings({ reach: 'octave', notation: 'german' });
     const [row] = exploreVoicings(parseChord('G7'), { family: 'shell' });
     app.pickVoicing(row, 'shell');
@@ -159,9 +159,12 @@ describe('format 2', () => {
     });
     app.changeStep('cadence', 'cadence2', { chord: parseChord('Cbadd2(no5)') });
     app.changeStep('waltz', 'waltz0', { chord: parseChord('Cmaj7sus4') });
-    const { progression, steps } = app.pieceOf('cadence');
+    const { progression, steps } = app.recordOf('cadence');
     const rest = { id: 'rest', chord: null, durationBeats: 2 };
-    app.savePiece({ progression: { ...progression, bassTrack: true }, steps: [...steps, rest] });
+    app.saveProgression({
+      progression: { ...progression, bassTrack: true },
+      steps: [...steps, rest],
+    });
     app.choosePreset('cadence', 'jazz');
     await app.backUp();
     await written();
@@ -194,13 +197,13 @@ test.each([
       const stored = asStored(withValueAt(fixture, at, value));
       await written();
       disk.records = new Map(Object.entries(stored));
-      app.useProgressionsStore.setState({ pieces: {} });
+      app.useProgressionsStore.setState({ records: {} });
       await app.loadSettings();
       await app.loadProgressions();
       expect(app.currentChord().voicing.notes.length).toBeGreaterThan(1);
       expect(app.allSummaries()).toHaveLength(2);
       for (const id of IDS) {
-        const [key, record] = [`steps:${id}`, await app.openPiece(id)];
+        const [key, record] = [`steps:${id}`, await app.openProgression(id)];
         if (!record) expect([at[0], disk.records.get(key)]).toEqual([key, stored[key]]);
         if (!record?.steps.length) continue;
         expect(app.voicedSteps(record)).toHaveLength(record.steps.length);
