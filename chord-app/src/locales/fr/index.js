@@ -4,6 +4,16 @@ import keyboard from './keyboard.json';
 import pro from './pro.json';
 import saving from './saving.json';
 import shell from './shell.json';
+import step from './step.json';
 import voicings from './voicings.json';
 
-export default { ...chords, ...designer, ...keyboard, ...pro, ...saving, ...shell, ...voicings };
+export default {
+  ...chords,
+  ...designer,
+  ...keyboard,
+  ...pro,
+  ...saving,
+  ...shell,
+  ...step,
+  ...voicings,
+};
