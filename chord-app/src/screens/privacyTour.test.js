@@ -8,7 +8,7 @@ import { launchApp, press } from '../../testing/launchApp';
 const WAYS_OUT = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 const FREE_TOUR = [
-  ...['E', 'Play', 'Explorer', 'Use E B G♯'],
+  ...['E', 'Play', 'Explorer', 'Standard', 'Use E B G♯'],
   ...['Progressions', 'Cadence', 'Play progression', 'Dm7, 4 beats', 'Done', 'Back'],
   ...['Settings', 'Sharps', 'Privacy', 'Back', 'Credits', 'Back'],
 ];

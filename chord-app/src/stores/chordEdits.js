@@ -1,5 +1,5 @@
 import { NEEDS_PRO } from '../constants/gating';
-import { editChord, hasConflict, shiftOctave } from '../engine';
+import { editChord, hasConflict, isBlackKey, shiftOctave } from '../engine';
 import { passGate, passGates } from './gate';
 import { showToast } from './toastStore';
 
@@ -13,8 +13,14 @@ const SOUNDING_FIELDS =
   'root quality inversion extensions alterations spread bass sus omit written';
 const soundOf = (chord) => JSON.stringify(chord, SOUNDING_FIELDS.split(' '));
 
-/** Whether an edit has left the tones and their layout alone, so that a chosen voicing still fits. */
-export const keepsVoicing = (chord, edited) => soundOf(chord) === soundOf(edited);
+const soundsAlike = (chord, edited) => soundOf(chord) === soundOf(edited);
+
+/**
+ * Whether a chosen voicing outlives an `edit` that gave `edited`. It must leave the tones alone, and
+ * not ask for the chord's own layout, as choosing a spread or typing a symbol does.
+ */
+export const keepsVoicing = (chord, edited, edit) =>
+  soundsAlike(chord, edited) && !edit?.spread && !edit?.written;
 
 /**
  * Changes any fields but the octave, which has tryShift. A toggle gives a function from the chord
@@ -25,7 +31,7 @@ export function tryEdit(chord, edit) {
   // A tap can land on a conflicting tone in the frame before its chip is disabled.
   if (hasConflict({ ...chord, ...changes })) return null;
   const edited = editChord(chord, changes);
-  if (keepsVoicing(chord, edited)) return { ...edited, octaveShift: chord.octaveShift };
+  if (soundsAlike(chord, edited)) return { ...edited, octaveShift: chord.octaveShift };
   if (!passGates([...gatedFields(changes), ...gatedFields(edited)])) return null;
   if (edited.octaveShift !== chord.octaveShift) showToast('chord.octaveMoved');
   return edited;
@@ -39,7 +45,15 @@ export function tryShift(sounding, direction) {
   return shifted;
 }
 
-/** The changes that turn a chord into a typed one. Its octave and spread stay. */
-export function changesFromSymbol({ octaveShift, spread, inversion, ...typed }) {
-  return { written: [], ...typed, ...(!('bass' in typed) && { inversion }) };
+/**
+ * The changes that turn a chord into a typed one. Its octave and spread stay, and so does its
+ * spelling unless the new root is a black key.
+ */
+export function changesFromSymbol({ octaveShift, spread, inversion, spelling, ...typed }) {
+  return {
+    written: [],
+    ...typed,
+    ...(isBlackKey(typed.root) && { spelling }),
+    ...(!('bass' in typed) && { inversion }),
+  };
 }

@@ -17,7 +17,7 @@ import {
 import { rangeOf } from '../utils/keyLayout';
 import { changesFromSymbol, gatedFields, keepsVoicing, tryEdit, tryShift } from './chordEdits';
 import { hasPro, passGate, passGates, useIsPro } from './gate';
-import { changeSettings, inSpelling, useSettingsStore } from './settingsStore';
+import { changeSettings, useSettingsStore } from './settingsStore';
 
 /** The Explorer's `family`. The Builder's chord is the settings' `lastChord` and `lastVoicing`. */
 export const useChordStore = create(() => ({ family: 'standard' }));
@@ -70,13 +70,14 @@ export function changeChord(changes) {
   const edited = tryEdit(chord, changes);
   if (!edited) return false;
   const { lastChord, lastVoicing } = settings();
-  if (!keepsVoicing(chord, edited)) changeSettings({ lastChord: edited, lastVoicing: null });
+  if (!keepsVoicing(chord, edited, changes))
+    changeSettings({ lastChord: edited, lastVoicing: null });
   else if (chord === lastChord) changeSettings({ lastChord: edited, lastVoicing });
   else if ('spelling' in changes) changeSettings(respelled(edited.spelling));
   return true;
 }
 
-export const typeChord = (typed) => changeChord(changesFromSymbol(inSpelling(typed)));
+export const typeChord = (typed) => changeChord(changesFromSymbol(typed));
 
 export function shiftChord(direction) {
   const current = currentChord();

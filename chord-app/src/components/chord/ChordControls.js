@@ -9,8 +9,8 @@ import MoreControls from './MoreControls';
 import ShapeControls from './ShapeControls';
 import ToneChips from './ToneChips';
 
-/** Every control of a ChordSpec. `onChange` gets an edit for tryEdit, and `onShift` -1 or 1. */
-export default function ChordControls({ chord, onChange, onShift }) {
+/** Every control of a ChordSpec. `onChange` gets an edit for tryEdit. See ShapeControls too. */
+export default function ChordControls({ chord, onChange, ...shape }) {
   const { wide } = useScreenShape();
   const column = [styles.column, wide && styles.half];
   return (
@@ -28,7 +28,7 @@ export default function ChordControls({ chord, onChange, onShift }) {
             onChange={onChange}
           />
         </View>
-        <ShapeControls chord={chord} onChange={onChange} onShift={onShift} />
+        <ShapeControls chord={chord} onChange={onChange} {...shape} />
         <MoreControls chord={chord} onChange={onChange} />
       </View>
     </View>

@@ -31,14 +31,15 @@ const lettersOf = (chord, notes) =>
  * The 61 keys, scrolled to a `voicing`, if there is one. Its `chord`, if it has one, names its notes.
  * The keys narrow to show all of `range`, which is the voicing's own unless a wider one should hold
  * the keyboard still. `onKey(note)` is called for each completed tap, after the key has sounded.
- * `markedNote` is drawn as selected.
+ * `markedNote` is drawn as selected. `steady` keys are for tapping: they stay wide, and once shown
+ * they scroll only to bring the marked note into view.
  */
-export default function Keyboard61({ chord, voicing, range, compact, markedNote, onKey }) {
+export default function Keyboard61({ chord, voicing, range, compact, steady, markedNote, onKey }) {
   const { t } = useTranslation();
   const { tall } = useScreenShape();
   const showLabels = useSettingsStore((settings) => settings.showKeyLabels);
   const detailed = !useLocks()('handsAndDegrees');
-  const { keyWidth, ...scroll } = useKeyScroll(voicing, range);
+  const { keyWidth, ...scroll } = useKeyScroll({ voicing, range, steady, markedNote });
   const keyHeight = tall && !compact ? 112 : 84;
   const radius = Math.min(RADIUS.key, keyWidth / 4);
   const size = { lowest: LOWEST_NOTE, highest: HIGHEST_NOTE, keyWidth, keyHeight, radius };

@@ -11,8 +11,18 @@ import Stepper from '../Stepper';
 
 const INVERSIONS = Array.from({ length: MAX_INVERSION + 1 }, (_, inversion) => inversion);
 
-/** How a chord lies on the keys: its inversion, spread and octave. */
-export default function ShapeControls({ chord, onChange, onShift }) {
+/**
+ * How a chord lies on the keys. `inversion` and `spread` are what to show as chosen, if that is not
+ * the chord's own; null is none. `onShift` gets -1 or 1.
+ */
+export default function ShapeControls({
+  chord,
+  inversion = 'bass' in chord ? null : chord.inversion,
+  spread = chord.spread,
+  hideSpread,
+  onChange,
+  onShift,
+}) {
   const { t } = useTranslation();
   const locked = useLocks();
   return (
@@ -26,20 +36,22 @@ export default function ShapeControls({ chord, onChange, onShift }) {
           locked: locked('inversion', value),
           disabled: value >= inversionCount(chord),
         }))}
-        selected={'bass' in chord ? null : chord.inversion}
-        onSelect={(inversion) => onChange({ inversion })}
+        selected={inversion}
+        onSelect={(value) => onChange({ inversion: value })}
       />
-      <ChipGroup
-        label={t('chord.spread')}
-        columns={4}
-        options={SPREADS.map((value) => ({
-          value,
-          label: t(`spread.${value}`),
-          locked: locked('spread', value),
-        }))}
-        selected={chord.spread}
-        onSelect={(spread) => onChange({ spread })}
-      />
+      {!hideSpread && (
+        <ChipGroup
+          label={t('chord.spread')}
+          columns={4}
+          options={SPREADS.map((value) => ({
+            value,
+            label: t(`spread.${value}`),
+            locked: locked('spread', value),
+          }))}
+          selected={spread}
+          onSelect={(value) => onChange({ spread: value })}
+        />
+      )}
       <View style={styles.octave}>
         <AppText size="caption" color="muted">
           {t('chord.octave')}

@@ -11,6 +11,7 @@ export {
   SPREADS,
   TRIADS,
 } from './chordSpec.js';
+export { chordForNotes } from './chordForNotes.js';
 export { withSigns } from './degrees.js';
 export { plainTriad } from './editChord.js';
 export { bassOf, inversionCount, isChord } from './harmony.js';
