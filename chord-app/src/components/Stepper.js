@@ -7,22 +7,30 @@ import { SPACE } from '../constants/tokens';
 import Button from './Button';
 
 /** Minus and plus around a value. `onStep` gets -1 or 1. */
-export default function Stepper({ label, locked, onStep, children }) {
+export default function Stepper({
+  label,
+  locked,
+  canDecrease = true,
+  canIncrease = true,
+  onStep,
+  children,
+}) {
   const { t } = useTranslation();
-  const button = (direction, icon, action) => (
+  const button = (direction, icon, action, enabled) => (
     <Button
       iconOnly
       icon={icon}
       label={t(action, { label })}
-      locked={locked}
+      locked={locked && enabled}
+      disabled={!enabled}
       onPress={() => onStep(direction)}
     />
   );
   return (
     <View style={styles.row}>
-      {button(-1, Minus, 'common.decrease')}
+      {button(-1, Minus, 'common.decrease', canDecrease)}
       {children}
-      {button(1, Plus, 'common.increase')}
+      {button(1, Plus, 'common.increase', canIncrease)}
     </View>
   );
 }

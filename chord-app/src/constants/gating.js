@@ -20,6 +20,8 @@ export const NEEDS_PRO = {
   voicingRank: (rank) => rank > FREE_VOICING_COUNT,
   family: (family) => family !== 'standard',
   reach: (reach) => reach !== 'ninth',
+  topNote: (note) => note !== null,
+  editNotes: always,
   handsAndDegrees: always,
   editProgressions: always,
   exportMidi: always,

@@ -51,6 +51,8 @@ const WALK = {
     ],
   },
   reach: { taps: [['Settings', 'Tenth']], actions: [() => changeSettings({ reach: 'octave' })] },
+  topNote: { taps: [], actions: [] },
+  editNotes: { taps: [], actions: [] },
   // It has no action: what it hides is tested below.
   handsAndDegrees: { taps: [], actions: [] },
   editProgressions: {
