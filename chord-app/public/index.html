@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      [data-tap]:enabled:active {
+        opacity: var(--pressed);
+      }
     </style>
   </head>
   <body>

@@ -27,18 +27,13 @@ export default function Button({
   ...props
 }) {
   const { t } = useTranslation();
-  const [fill, ink] = KINDS[kind];
+  const [, ink] = KINDS[kind];
   const name = props['aria-label'] ?? label;
   return (
     <Tappable
       {...props}
       aria-label={locked ? t('common.locked', { label: name }) : name}
-      style={[
-        styles.button,
-        !iconOnly && styles.labelled,
-        { backgroundColor: COLORS[fill] },
-        style,
-      ]}
+      style={[styles.button, !iconOnly && styles.labelled, fills[kind], style]}
     >
       {Icon && <Icon size={20} color={COLORS[ink]} />}
       {!iconOnly && (
@@ -50,6 +45,12 @@ export default function Button({
     </Tappable>
   );
 }
+
+const fills = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(KINDS).map(([kind, [fill]]) => [kind, { backgroundColor: COLORS[fill] }])
+  )
+);
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderRadius: TOUCH_TARGET },

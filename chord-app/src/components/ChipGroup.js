@@ -24,11 +24,12 @@ export default function ChipGroup({
   const { t } = useTranslation();
   const select = useStableCallback(onSelect);
   const several = Array.isArray(selected);
+  const isBare = hideLabel && !scroll;
   const chips = (
     <View
       role={several ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[styles.chips, !scroll && styles.wrapped]}
+      style={[styles.chips, !scroll && styles.wrapped, isBare && style]}
     >
       {options.map(({ spoken, ...option }, index) => (
         <Chip
@@ -45,6 +46,7 @@ export default function ChipGroup({
       ))}
     </View>
   );
+  if (isBare) return chips;
   return (
     <View style={[styles.group, style]}>
       {!hideLabel && (

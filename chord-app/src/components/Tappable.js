@@ -1,25 +1,21 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET } from '../constants/tokens';
+import { DISABLED_OPACITY, TOUCH_TARGET } from '../constants/tokens';
 import { admitPress } from '../stores/tapShield';
-import { pressOnRelease } from '../utils/pressOnRelease';
+import PressTarget from './base/PressTarget';
+import TapTarget from './base/TapTarget';
+
+const isHandler = (name) => name.startsWith('on');
 
 /** What every control is made of: large enough for a thumb, and dimmed when pressed or disabled. */
 export default function Tappable({ style, disabled, onPress, ...props }) {
-  const press = (event) => admitPress(event) && onPress?.();
-  const isPlainTap = !disabled && !props.onLongPress && !props.onPressIn;
+  const Target = Object.keys(props).some(isHandler) ? PressTarget : TapTarget;
   return (
-    <Pressable
+    <Target
       role="button"
       disabled={disabled}
-      onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
-      {...(isPlainTap && pressOnRelease(press))}
+      onPress={(event) => admitPress(event) && onPress?.()}
+      style={[styles.target, style, disabled && styles.disabled]}
       {...props}
     />
   );
@@ -27,6 +23,5 @@ export default function Tappable({ style, disabled, onPress, ...props }) {
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 });
