@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import {
@@ -10,10 +11,14 @@ import {
   TYPE,
 } from '../constants/tokens';
 
+/** The text input of the fields inside it. A bottom sheet needs its own. */
+export const InputContext = createContext({ Input: TextInput });
+
 /** A text input that leaves chord symbols and codes as they are typed. */
 export default function Field({ label, invalid, music, style, ...props }) {
+  const { Input } = use(InputContext);
   return (
-    <TextInput
+    <Input
       aria-label={label}
       aria-invalid={Boolean(invalid)}
       autoCapitalize="none"

@@ -1,10 +1,11 @@
 import { MAX_STEPS, UNDO_MS } from '../constants/limits';
-import { chordSymbol, parseChart, transposeSteps } from '../engine';
-import { keepsVoicing, tryEdit, tryShift } from './chordEdits';
+import { chordSymbol, leadingOptions, parseChart, transposeSteps } from '../engine';
+import { changesFromSymbol, keepsVoicing, tryEdit, tryShift } from './chordEdits';
 import { currentChord } from './chordStore';
 import { passGate } from './gate';
 import { newId, recordOf, saveProgression } from './progressionsStore';
 import { inSpelling, useSettingsStore } from './settingsStore';
+import { freed, inMelodyRange, overWrittenBass, pinned, underMelody } from './stepVoicing';
 import { showToast } from './toastStore';
 import { voicedSteps } from './voicedSteps';
 
@@ -13,10 +14,11 @@ import { voicedSteps } from './voicedSteps';
 const indexOf = (id, stepId) => recordOf(id).steps.findIndex((step) => step.id === stepId);
 const fits = (id, count) => recordOf(id).steps.length + count <= MAX_STEPS;
 const stepOf = (id, stepId) => recordOf(id).steps[indexOf(id, stepId)];
+const voicedOf = (id, stepId) => voicedSteps(recordOf(id))[indexOf(id, stepId)];
+const optionsOf = (id) =>
+  leadingOptions(recordOf(id).progression, useSettingsStore.getState().reach);
 
-const NO_PIN = { voicingNotes: null, voicingFamily: null };
-const pinOf = (voicing, family) => ({ voicingNotes: voicing.notes, voicingFamily: family ?? null });
-const newStep = (fields) => ({ id: newId(), ...NO_PIN, topNote: null, ...fields });
+const newStep = (fields) => ({ id: newId(), ...fields });
 
 function spliceSteps(id, index, deleteCount, inserted = []) {
   const steps = recordOf(id).steps.slice();
@@ -35,7 +37,11 @@ function insertStep(id, index, step) {
 export function addCurrentChord(id) {
   const { chord, voicing, family, isPicked } = currentChord();
   const { progression, steps } = recordOf(id);
-  const pin = (isPicked || chord.octaveShift !== 0) && pinOf(voicing, family);
+  const isShaped = isPicked || chord.octaveShift !== 0 || chord.spread !== 'close';
+  const pin = isShaped && {
+    voicingNotes: voicing.notes,
+    voicingFamily: isPicked ? family : 'standard',
+  };
   const step = newStep({ chord, ...pin, durationBeats: progression.beatsPerBar });
   return insertStep(id, steps.length, step);
 }
@@ -71,29 +77,58 @@ export function changeStep(id, stepId, changes) {
 }
 
 export function changeStepChord(id, stepId, changes) {
-  const { chord } = stepOf(id, stepId);
-  const edited = passGate('editProgressions') && chord && tryEdit(chord, changes);
-  if (!edited) return false;
-  return changeStep(id, stepId, { chord: edited, ...(!keepsVoicing(chord, edited) && NO_PIN) });
+  const [step, voiced] = [stepOf(id, stepId), voicedOf(id, stepId)];
+  const free = freed(step);
+  const chord = passGate('editProgressions') && step.chord && tryEdit(free.chord, changes);
+  if (!chord) return false;
+  if (!keepsVoicing(step.chord, chord, changes)) return changeStep(id, stepId, { ...free, chord });
+  // Under automatic inversions, root position is written already, and only a pin can insist on it.
+  if (changes.inversion === 0 && voiced.inversion !== 0) {
+    return changeStep(id, stepId, overWrittenBass(step, voiced, optionsOf(id)));
+  }
+  return changeStep(id, stepId, { chord: { ...chord, octaveShift: step.chord.octaveShift } });
 }
 
-/** Pins `{ chord, voicing, family }`. The chord comes too, because the voicing may invert it. */
-export const pinStep = (id, stepId, { chord, voicing, family }) =>
-  changeStep(id, stepId, { chord, ...pinOf(voicing, family), topNote: null });
+/** Replaces a step's chord by a typed one, which is led afresh. A rest becomes that chord. */
+export const typeStepChord = (id, stepId, typed) =>
+  stepOf(id, stepId).chord
+    ? changeStepChord(id, stepId, changesFromSymbol(typed))
+    : changeStep(id, stepId, { chord: inSpelling(typed) });
+
+/** Pins a row: a `voicing`, the `chord` that it sounds as, and its `family` if it has one. */
+export const pinStep = (id, stepId, row) =>
+  changeStep(id, stepId, pinned(stepOf(id, stepId), row, optionsOf(id)));
+
+/** Pins notes that were set by hand, as `chord`. A melody note follows the highest of them. */
+export function setStepNotes(id, stepId, { chord, notes }) {
+  const [step, voiced] = [stepOf(id, stepId), voicedOf(id, stepId)];
+  const row = { chord, voicing: { notes }, family: voiced.family };
+  const follows = step.topNote === voiced.voicing.notes.at(-1) && inMelodyRange(notes.at(-1));
+  const topNote = follows ? notes.at(-1) : step.topNote;
+  return changeStep(id, stepId, { ...pinned(step, row, optionsOf(id)), topNote });
+}
 
 export const setTopNote = (id, stepId, topNote) =>
-  changeStep(id, stepId, { topNote, ...(topNote !== null && NO_PIN) });
+  changeStep(id, stepId, underMelody(stepOf(id, stepId), topNote));
 
-/** "Auto": hands the step back to voice-leading, with the octave that its pin had moved. */
-export function unpinStep(id, stepId) {
-  const { chord } = stepOf(id, stepId);
-  return changeStep(id, stepId, { chord: chord && { ...chord, octaveShift: 0 }, ...NO_PIN });
-}
+/** "Auto": hands the step back to voice-leading. */
+export const unpinStep = (id, stepId) => changeStep(id, stepId, freed(stepOf(id, stepId)));
 
+/** Moves the notes that sound by an octave, and pins them. A melody note stays where it is. */
 export function shiftStep(id, stepId, direction) {
-  const voiced = voicedSteps(recordOf(id))[indexOf(id, stepId)];
-  const shifted = voiced.chord && tryShift(voiced, direction);
-  return Boolean(shifted) && pinStep(id, stepId, { ...shifted, family: voiced.family });
+  const { chord, voicing, family } = voicedOf(id, stepId);
+  if (!chord) return false;
+  const { topNote } = stepOf(id, stepId);
+  const holds = voicing.notes.length > 1 && voicing.notes.at(-1) === topNote;
+  const under = holds ? voicing.notes.slice(0, -1) : voicing.notes;
+  const shifted = tryShift({ chord, voicing: { ...voicing, notes: under } }, direction);
+  if (!shifted) return false;
+  if (holds && shifted.voicing.notes.at(-1) >= topNote) {
+    showToast('step.overMelody');
+    return false;
+  }
+  const notes = holds ? [...shifted.voicing.notes, topNote] : shifted.voicing.notes;
+  return pinStep(id, stepId, { chord: shifted.chord, voicing: { notes }, family });
 }
 
 export function moveStep(id, from, to) {

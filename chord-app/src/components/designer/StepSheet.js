@@ -5,15 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, HEADER_HEIGHT, RADIUS } from '../../constants/tokens';
 import { useScreenShape } from '../../utils/useScreenShape';
+import { InputContext } from '../Field';
+import { SHEET_INPUT } from '../step/sheetInput';
+import StepEditor from '../step/StepEditor';
 import { useOverlay } from '../useOverlay';
-import { TIMELINE_HEIGHT } from './StepCard';
-import StepEditor from './StepEditor';
+import { roomAboveSheet } from './sheetRoom';
 
-/** The editor of one step. Where there is room it leaves the timeline in view, to move along it. */
-export default function StepSheet({ id, stepId, locked, onClose }) {
-  const { height, tall } = useScreenShape();
+/**
+ * The editor of one step. It leaves up to `above` points under the header in view, and calls
+ * `onSelect(stepId)` to go to another step.
+ */
+export default function StepSheet({ above = Infinity, onClose, ...editor }) {
+  const { height } = useScreenShape();
   const insets = useSafeAreaInsets();
-  const sheetHeight = height - insets.top - HEADER_HEIGHT - (tall ? TIMELINE_HEIGHT : 0);
+  const inView = HEADER_HEIGHT + Math.min(above, roomAboveSheet(height, insets));
+  const sheetHeight = height - insets.top - inView;
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
   useOverlay(onClose);
 
@@ -24,6 +30,8 @@ export default function StepSheet({ id, stepId, locked, onClose }) {
       enablePanDownToClose
       // The rows of chips and the keyboard scroll sideways, so only the handle drags the sheet.
       enableContentPanningGesture={false}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
@@ -31,7 +39,9 @@ export default function StepSheet({ id, stepId, locked, onClose }) {
       backgroundComponent={Background}
       onClose={onClose}
     >
-      <StepEditor id={id} stepId={stepId} locked={locked} onClose={onClose} />
+      <InputContext value={SHEET_INPUT}>
+        <StepEditor {...editor} onClose={onClose} />
+      </InputContext>
     </BottomSheet>
   );
 }
@@ -50,6 +60,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.panel,
     backgroundColor: COLORS.panel,
   },
-  handle: { height: 20, alignItems: 'center', justifyContent: 'center' },
+  handle: { height: 16, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 36, height: 4, borderRadius: RADIUS.sm, backgroundColor: COLORS.muted },
 });

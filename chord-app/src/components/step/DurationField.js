@@ -4,21 +4,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { DURATION_BEATS } from '../../constants/limits';
 import { SPACE } from '../../constants/tokens';
+import { asPartOf } from '../../stores/undoStore';
 import { readBeats } from '../../utils/typedText';
 import AppText from '../AppText';
 import ErrorText from '../ErrorText';
 import Field from '../Field';
 import Stepper from '../Stepper';
 
-/** A step's length in beats. A typed length applies as soon as it is a valid one. */
+/**
+ * A step's length in beats. Typed text applies while it is a valid length, and otherwise the length
+ * is what it was before typing: the 2 of "20" does not stay. All of it is one step to undo.
+ */
 export default function DurationField({ beats, locked, onChange }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
-  const invalid = typed !== null && typed.trim() !== '' && readBeats(typed) === null;
+  // Undo has changed the length under the text.
+  if (typed && typed.beats !== beats) setTyped(null);
+  const invalid = typed !== null && typed.text.trim() !== '' && readBeats(typed.text) === null;
   const edit = (text) => {
-    const read = readBeats(text);
-    const refused = read !== null && !onChange(read);
-    setTyped(refused ? null : text);
+    const start = typed?.start ?? { beats };
+    const meant = readBeats(text) ?? start.beats;
+    if (asPartOf(start, () => onChange(meant))) setTyped({ text, beats: meant, start });
   };
   const step = (direction) => {
     setTyped(null);
@@ -30,13 +36,19 @@ export default function DurationField({ beats, locked, onChange }) {
         <AppText size="caption" color="muted" style={styles.label}>
           {t('step.duration')}
         </AppText>
-        <Stepper label={t('step.duration')} locked={locked} onStep={step}>
+        <Stepper
+          label={t('step.duration')}
+          locked={locked}
+          canDecrease={beats > DURATION_BEATS.min}
+          canIncrease={beats < DURATION_BEATS.max}
+          onStep={step}
+        >
           <Field
             label={t('step.duration')}
             inputMode="decimal"
             selectTextOnFocus
             invalid={invalid}
-            value={typed ?? t('common.number', { value: beats })}
+            value={typed?.text ?? t('common.number', { value: beats })}
             onChangeText={edit}
             onBlur={() => !invalid && setTyped(null)}
             style={styles.field}
