@@ -146,7 +146,11 @@ export function checkFamily(chord, family, options) {
 /** Throws unless the rows under a melody note have it on top, and can be played. */
 export function checkMelody(chord, family, topNote) {
   const rows = checkedList(chord, { family, topNote });
-  assert.equal(rows.length > 0, listVoicings(chord, { family }).length > 0, 'any note can be on top');
+  assert.equal(
+    rows.length > 0,
+    listVoicings(chord, { family }).length > 0,
+    'any note can be on top'
+  );
   for (const { notes } of rows) {
     assert.equal(notes.at(-1), topNote, 'the melody is on top');
     assert(family === 'standard' || topNote < 60 || !isMuddy(notes), 'no row is muddy');

@@ -121,3 +121,15 @@ test.each(STYLES)('a rest is silent in %s', (style) => {
   const events = noteEvents({ tempo: 120, style, swing: 0 }, stepsOf([2, 2]), [[], C]);
   expect(Math.min(...events.map((event) => event.startTick))).toBe(960);
 });
+
+test.each([
+  ['pop', 4, [480, 1440]],
+  ['waltz', 3, [480, 960]],
+  ['pop', 1, [0]],
+])('with no bass, %s leaves the downbeat of %i beats to the bassist', (style, beats, ticks) => {
+  const progression = { tempo: 120, style, swing: 0, voicing: { bass: false } };
+  const events = noteEvents(progression, stepsOf([beats]), [C]);
+  expect(events.map(({ startTick, note }) => [startTick, note])).toEqual(
+    ticks.flatMap((tick) => C.map((note) => [tick, note]))
+  );
+});

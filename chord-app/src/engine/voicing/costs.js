@@ -9,7 +9,7 @@ export const WEIGHTS = {
   secondOnTop: 1, // it blurs the line that the ear follows
   stretch: 0.25, // for each semitone of a hand past a seventh
   farBass: 0.125, // for each semitone from the bass to the chord past a twelfth
-  offCentre: 0.03, // times the square of the top note's distance from its family's ideal
+  offCentre: 0.05, // times the square of the top note's distance from its family's ideal
   firstInversion: 0.5,
   otherInversion: 1,
   // Under a melody
@@ -21,13 +21,11 @@ export const WEIGHTS = {
   lostGuideTone: 12,
   lostTension: 2,
   optionalTension: 3,
-  strongTension: 8,
+  strongTension: 20,
   unusualForm: 2,
   notSoWhat: 0.75,
   shortStack: 0.5, // for each fourth under three
-  minorTriad: 1,
-  augmentedTriad: 3,
-  plainToneInTriad: 0.5,
+  notMajorTriad: 1.5,
   toneUnderTriad: 2.5,
   // In the families that are fitted to pianists
   untypical: 220, // times the share of its notes that a pianist would be expected not to play
@@ -45,6 +43,7 @@ export const WEIGHTS = {
   // In finding the local key, where 1 is a chord tone from outside it
   keyChange: 1.25,
   borrowedTone: 0.6, // a tension, a dominant's third, or a minor tonic's raised 6 or 7
+  chromaticDominant: 1.2, // the most for a dominant, which can pass through any key
   unlikelyRoot: 0.02,
 };
 

@@ -34,14 +34,14 @@ const handEffort = (span, count) => span ** 2 + 20 * Math.max(0, count - 3) ** 2
 
 const easyStretch = (notes) => Math.max(REACH_SEMITONES.octave, leastStretch(notes));
 
-/** The split that strains both hands least. */
-export function twoHandSplit(notes) {
+/** The split that strains both hands least, where the left hand's strain counts `leftShare` times. */
+export function twoHandSplit(notes, leftShare = 1) {
   const allowed = easyStretch(notes);
   let best = 1;
   let leastEffort = Infinity;
   for (let split = 1; split < notes.length; split++) {
     const effort =
-      handEffort(leftSpan(notes, split), split) +
+      leftShare * handEffort(leftSpan(notes, split), split) +
       handEffort(rightSpan(notes, split), notes.length - split);
     if (stretchAt(notes, split) <= allowed && effort < leastEffort) {
       best = split;

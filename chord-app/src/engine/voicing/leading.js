@@ -2,8 +2,8 @@ import { pitchClass } from '../theory/degrees.js';
 import { overBass } from '../theory/harmony.js';
 import { askFor, contextsFor } from './asks.js';
 import { toVoicing } from './describe.js';
-import { familyFor } from './families/index.js';
-import { topOf } from './measures.js';
+import { FAMILY_TABLE, familyFor } from './families/index.js';
+import { centreOf, topOf } from './measures.js';
 import { movement } from './movement.js';
 import { nearestPath } from './nearest.js';
 import { readOptions } from './options.js';
@@ -31,8 +31,23 @@ function playedOf(steps, options) {
   return { played, contexts: contextsFor(chords, options) };
 }
 
-function lead({ played, contexts }, options) {
-  const pools = poolsOf(played, contexts, options);
+/** Where a progression lies with no register chosen, and no octave shifts. */
+function ownCentre(song, options) {
+  const centres = lead(song, { ...options, register: 0 }).map(
+    (notes, s) => centreOf(notes) - 12 * song.played[s].chord.octaveShift
+  );
+  return Math.round(centreOf(centres));
+}
+
+function lead(song, options) {
+  const { played, contexts } = song;
+  const movesItsOwn =
+    options.register !== 0 && FAMILY_TABLE[options.family].drifts && played.length > 0;
+  const pools = poolsOf(
+    played,
+    contexts,
+    movesItsOwn ? { ...options, centre: ownCentre(song, options) } : options
+  );
   const path = options.leading === 'smooth' ? smoothPath(pools, options.loop) : nearestPath(pools);
   return path.map(({ notes }) => notes.slice());
 }

@@ -10,6 +10,7 @@ import {
   LEADINGS,
   leadVoices,
   movement,
+  PRESETS,
 } from '../index.js';
 
 const SMOOTH = { family: 'twoHand', leading: 'smooth' };
@@ -58,12 +59,39 @@ describe.each(LEADINGS)('%s leading', (leading) => {
     expect(symbolsOf(describeSteps(steps('C F/A Dm7/G'), options))).toMatch(/F\/A Dm7\/G$/);
   });
 
-  test.each(['standard', 'twoHand'])('follows a melody in %s, and flags a miss', (family) => {
-    const melody = { 0: { topNote: 72 }, 1: { topNote: 71 }, 2: { topNote: 73 } };
-    const led = describeSteps(steps('Dm7 G7 C', melody), { leading, family });
-    expect(led.slice(0, 2).map((step) => step.voicing.rangeHigh)).toEqual([72, 71]);
-    expect(led.map((step) => step.missedTopNote)).toEqual([false, false, true]);
+  test('flags a top note that a pin overrules, or that lies under every bass', () => {
+    const changes = {
+      0: { topNote: 72, voicingNotes: [48, 64, 67] },
+      1: { topNote: 38 },
+      2: { topNote: 73 },
+    };
+    const led = describeSteps(steps('C G C', changes), { leading });
+    expect(led.map((step) => step.missedTopNote)).toEqual([true, true, false]);
   });
+
+  test('leads across a rest as if it were not there', () => {
+    const [first, second] = leadVoices(steps('Dm7 G7'), { leading });
+    expect(leadVoices(steps('N.C. Dm7 N.C. G7'), { leading })).toEqual([[], first, [], second]);
+  });
+});
+
+test('standard with nearest leading keeps the notes of release 1.0', () => {
+  const changes = { 1: { topNote: 79 }, 3: { voicingNotes: [43, 53, 59] }, 5: { topNote: 64 } };
+  const song = steps('Cmaj7 Am7 Dm9 G7 E7#9 Am/C F6 Bb13', changes);
+  expect(written(leadVoices(song))).toBe(
+    '60 64 67 71 / 57 60 64 69 79 / 50 64 65 69 72 / 43 53 59 / 52 56 59 62 67 / 48 57 64 / 53 57 60 62 / 46 56 60 62 67'
+  );
+  expect(written(leadVoices(song, { autoInversions: true, reach: 'octave' }))).toBe(
+    '60 64 67 71 / 60 64 69 79 / 60 62 64 69 77 / 43 53 59 / 52 56 59 62 67 / 48 57 64 / 53 57 60 62 / 53 56 58 60 62 67'
+  );
+});
+
+test('notes that were led before are described as they were, whatever the engine would choose', () => {
+  const song = steps('Dm7 N.C. G7 Cmaj7');
+  const described = describeSteps(song, PRESETS.jazz);
+  expect(describeSteps(song, PRESETS.jazz, leadVoices(song, PRESETS.jazz))).toEqual(described);
+  const kept = [[50, 60, 64, 65, 69], [], [43, 59], [48, 64]];
+  expect(describeSteps(song, PRESETS.jazz, kept).map((s) => s.voicing?.notes ?? [])).toEqual(kept);
 });
 
 test('a step that the family does not suit falls back to twoHand', () => {

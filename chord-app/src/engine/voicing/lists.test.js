@@ -78,7 +78,7 @@ describe('hands', () => {
   });
 
   test('a chord too big for them drops its least important tone, and says which', () => {
-    const crowded = chord('C13(b5,b9,#9,11)/D');
+    const crowded = chord('C6(b5,addb9,add#9,add11,addb13)/D');
     expect(listVoicings(crowded, { family: 'twoHand' })[0].omitted).toEqual(['11']);
   });
 });

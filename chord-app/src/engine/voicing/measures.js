@@ -5,6 +5,7 @@ export const CLEAR_FROM = [0, 52, 51, 48, 46, 46, 46, 0, 43, 41, 41, 41];
 
 export const topOf = (notes) => notes[notes.length - 1];
 export const spanOf = (notes) => topOf(notes) - notes[0];
+export const centreOf = (notes) => notes.reduce((sum, note) => sum + note) / notes.length;
 export const inRange = (notes) => notes[0] >= LOWEST_NOTE && topOf(notes) <= HIGHEST_NOTE;
 export const transpose = (notes, semitones) => notes.map((note) => note + semitones);
 export const ascending = (notes) => [...new Set(notes)].sort((a, b) => a - b);

@@ -9,12 +9,17 @@ import { cheapestRows, distinctRows } from './rows.js';
 /** The melody notes under which any chord can be voiced: G3 to C7. */
 export const MELODY_RANGE = Object.freeze({ min: 55, max: 96 });
 
+// Some rows turn out alike or rough, so the search goes on past the number wanted.
+const SPARE = 2;
+
 /**
  * Rows with the melody on top, from a family's shapes as they lie in any register. A shape may
  * end on the melody or lie under it, less the tones that give way, if two hands can play that.
- * Each of the `placed` has its `notes`, its `cost`, and how far it would `stray` from its register.
+ * The most promising are tried first, until there are enough for `count` rows.
+ * Each of the `placed` has its `notes`, its `cost` and how far it would `stray` from its register,
+ * and `isApart` if the melody is another hand's.
  */
-export function rowsUnderMelody(placed, { chord, palette, topNote, reach, hasBass }) {
+export function rowsUnderMelody(placed, { chord, palette, topNote, reach, hasBass }, count) {
   const melody = degreeOf(chord, topNote);
   const yielding = [...palette.tones, ...palette.optional, ...palette.strong]
     .filter((tone) => givesWay(tone, melody, palette))
@@ -23,18 +28,27 @@ export function rowsUnderMelody(placed, { chord, palette, topNote, reach, hasBas
   const isBass = (index) => hasBass && index === 0;
 
   const rows = [];
-  function offer(under, { cost, stray = 0 }) {
+  const placeCost = ({ cost, stray = 0, isApart }, under) =>
+    cost + melodyCost(stray, isApart ? 0 : topNote - topOf(under));
+  function offer(under, row) {
     const notes = [...under, topNote];
     const stretch = leastStretch(notes);
     const gap = topNote - topOf(under);
     if (under.length === 0 || gap === 1 || stretch > reach || countMuddy(notes) > 0) return;
     const shape = notes.map((note) => note - bass);
     const rough = shapeCost(shape, countFaults(shape, palette), stretch);
-    rows.push({ notes, muddy: 0, cost: cost + rough + melodyCost(stray, gap) });
+    rows.push({ notes, muddy: 0, cost: placeCost(row, under) + rough });
   }
 
-  for (const row of placed) {
-    if (topOf(row.notes) > topNote) continue;
+  const promising = placed
+    .filter(({ notes }) => topOf(notes) <= topNote)
+    .map((row) => ({
+      row,
+      hope: placeCost(row, row.notes),
+    }))
+    .sort((a, b) => a.hope - b.hope);
+  for (const { row } of promising) {
+    if (rows.length >= SPARE * count) break;
     const under = row.notes.filter(
       (note, i) => note < topNote && (isBass(i) || !yielding.includes(note % 12))
     );

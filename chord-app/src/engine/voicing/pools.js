@@ -53,11 +53,11 @@ const positionsOf = (chord) =>
 function choicesFor(ask, family, positions, leading) {
   const { choices, smoothRows = SMOOTH_ROWS } = FAMILY_TABLE[family];
   const listed = positions > 1 ? ROWS_PER_INVERSION : MAX_ROWS;
-  const usual = ask.topNote === null ? listed : Infinity;
-  const rows = ownRows(family, ask, listed).slice(
-    0,
-    leading === 'smooth' ? smoothRows / positions : usual
-  );
+  const share = Math.floor(smoothRows / positions);
+  const rows =
+    leading === 'smooth'
+      ? ownRows(family, ask, Math.min(listed, 2 * share)).slice(0, share)
+      : ownRows(family, ask, listed).slice(0, ask.topNote === null ? listed : Infinity);
   const all = ask.topNote === null && choices ? choices(rows, ask) : rows;
   const extra = positions > 1 ? inversionCost(ask.chord.inversion) : 0;
   return extra === 0 ? all : all.map((row) => ({ ...row, cost: row.cost + extra }));

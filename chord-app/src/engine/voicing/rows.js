@@ -10,6 +10,7 @@ import { countMuddy, inRange, transpose } from './measures.js';
  * @property {?number} topNote The melody.
  * @property {number} reach One hand's, in semitones.
  * @property {number} shift The register, in semitones from the family's own.
+ * @property {number} centre The note that a family which drifts has its own register round.
  * @property {boolean} hasBass False if a bassist plays it.
  */
 

@@ -12,12 +12,10 @@ import { localKeys } from './localKeys.js';
  * @property {?number} nextRoot That harmony's root.
  * @property {boolean} toMinorTonic
  * @property {boolean} isMinorTonic
- * @property {boolean} amongSevenths
+ * @property {boolean} amongSevenths Whether one of the two chords to either side has a seventh.
  */
 
 const FOURTH = 5;
-// How many chords to either side make a triad's company.
-const COMPANY = 2;
 
 export const isDominant = ({ third, has }) =>
   has('b7') && (third === DEGREES[3] || third === DEGREES[4]);
@@ -68,9 +66,8 @@ export function contextsOf(chords, loop) {
     const next = harmonies[after[s]] ?? null;
     const nextRoot = next && rise(s, after[s]);
     const toMinorTonic = resolves(s) && isMinorTonic(after[s]);
-    const amongSevenths = harmonies
-      .slice(Math.max(0, s - COMPANY), s + COMPANY + 1)
-      .some(({ seventh }) => seventh);
+    const company = [before[before[s]], before[s], after[s], after[after[s]]];
+    const amongSevenths = company.some((other) => harmonies[other]?.seventh);
     const flags = [toMinorTonic, isMinorTonic(s), amongSevenths];
     return {
       key: `${degree} ${nextRoot} ${next?.key} ${flags}`,

@@ -22,12 +22,13 @@ function misfit({ tones, has }, degree) {
     isTension(tone) ||
     (tone === DEGREES[3] && has('b7')) ||
     (degree === RELATIVE_MINOR && has('b3') && [DEGREES[6], DEGREES[7]].includes(tone));
-  return tones
+  const cost = tones
     .filter((tone) => !MAJOR_SCALE.includes(pitchClass(degree + tone.interval)))
     .reduce(
       (sum, tone) => sum + (isBorrowed(tone) ? WEIGHTS.borrowedTone : 1),
       WEIGHTS.unlikelyRoot * Math.max(0, LIKELY_ROOTS.indexOf(degree))
     );
+  return has(3) && has('b7') ? Math.min(cost, WEIGHTS.chromaticDominant) : cost;
 }
 
 /** The local key of each chord: the keys that fit best with the fewest changes. */

@@ -18,7 +18,7 @@ import { tensionsFor } from './tensions.js';
 // Colour fills a chord up to this many tones beside its root and fifth.
 const FULL_CHORD = 4;
 
-const byContext = createMemo(4096);
+const byContext = createMemo(2048);
 const byTones = createMemo(1024);
 
 const isAltered = (tone) => /^[b#](5|9|11|13)$/.test(tone.id);

@@ -8,6 +8,8 @@ import { cheapestRows, distinctRows, shiftedRows, withNotes, withoutBass } from 
 
 // With no melody far more voicings are likely, so it takes more of them to see what is typical.
 const FOUND_FREELY_PER_ROW = 2;
+// Where either hand could take a middle note, pianists give it to the right.
+const LEFT_HAND_SHARE = 1.5;
 
 function find(ask, weights, count) {
   for (const search of searchesFor(ask, weights)) {
@@ -36,6 +38,7 @@ export function fittedFamily(fitted, { idealTop } = {}) {
       shiftedRows(rowsAmong(FOUND_FREELY_PER_ROW * count, ask), ask.chord.octaveShift),
     rowsUnder: (ask, count) => rowsAmong(count, ask),
     smoothRows: 12,
-    layout: (notes, { hasBass }) => (hasBass ? { split: twoHandSplit(notes) } : {}),
+    layout: (notes, { hasBass }) =>
+      hasBass ? { split: twoHandSplit(notes, LEFT_HAND_SHARE) } : {},
   };
 }

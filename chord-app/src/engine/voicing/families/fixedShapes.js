@@ -70,9 +70,17 @@ function placements(shapes, register, { chord, palette, shift, hasBass }) {
 /**
  * A Family that has a few shapes for each chord, and places them in its `register`, or with no
  * bass in its register `alone`. `shapesOf(palette)` gives `{ shape, penalty }`, and marks a shape
- * that is `forMelody` only. A family with shapes to spare keeps its `cleanestOnly`.
+ * that is `forMelody` only. A family with shapes to spare keeps its `cleanestOnly`, and one
+ * that leaves the right hand to the melody is `inLeftHand`.
  */
-export function fixedFamily({ shapesOf, register, alone = register, cleanestOnly, ...family }) {
+export function fixedFamily({
+  shapesOf,
+  register,
+  alone = register,
+  cleanestOnly,
+  inLeftHand,
+  ...family
+}) {
   const remember = createMemo(512);
   const shapesFor = (palette) => remember(palette.key, () => measuredShapes(shapesOf, palette));
   const usual = (palette) => shapesFor(palette).filter((shape) => !shape.forMelody);
@@ -87,14 +95,15 @@ export function fixedFamily({ shapesOf, register, alone = register, cleanestOnly
       const ranked = cheapestRows(rows, Infinity);
       return shiftedRows(ask.hasBass ? ranked : distinctRows(ranked), ask.chord.octaveShift);
     },
-    rowsUnder(ask) {
-      // With a bass the right hand follows the melody; without, the shape stays where it belongs.
-      const placed = place(shapesFor(ask.palette), ask).map((row) => ({
-        notes: row.notes,
-        cost: row.ownCost,
-        stray: ask.hasBass ? row.lowStray : row.stray,
-      }));
-      return rowsUnderMelody(placed, ask);
+    rowsUnder(ask, count) {
+      // A shape in the right hand follows the melody. One in the left stays where it belongs.
+      const isApart = inLeftHand || !ask.hasBass;
+      const placed = place(shapesFor(ask.palette), ask).map((row) =>
+        isApart
+          ? { notes: row.notes, cost: row.cost, stray: row.stray, isApart }
+          : { notes: row.notes, cost: row.ownCost, stray: row.lowStray }
+      );
+      return rowsUnderMelody(placed, ask, count);
     },
   };
 }

@@ -3,7 +3,7 @@ import { WEIGHTS } from '../costs.js';
 import { fixedFamily } from './fixedShapes.js';
 import { guideTones, overBassOnly, rotations, stackParts } from './parts.js';
 
-/** The root and both guide tones, or only one of those. Altered and added tensions go on top. */
+/** The root and both guide tones, or only one of those. Altered and added tensions join them. */
 function shapesOf(palette) {
   const guides = guideTones(palette);
   if (!guides) return [];
@@ -14,7 +14,10 @@ function shapesOf(palette) {
     rotations(palette, tones).flatMap((part) => stackParts([0], part, 1, { penalty }));
   if (colours.length > 0) {
     const tops = rotations(palette, colours);
-    return over(core).flatMap(({ shape }) => tops.flatMap((top) => stackParts(shape, top, 1)));
+    const topped = over(core).flatMap(({ shape }) =>
+      tops.flatMap((top) => stackParts(shape, top, 1))
+    );
+    return [...over([...core, ...colours]), ...topped];
   }
   return [...over(core), ...guides.flatMap((tone) => over([tone], WEIGHTS.lostGuideTone))];
 }
@@ -27,5 +30,6 @@ function layout(notes, { hasBass, topNote }) {
 export const SHELL = fixedFamily({
   shapesOf,
   register: { bass: [41, 59], top: [50, 74], idealTop: 60 },
+  inLeftHand: true,
   layout,
 });

@@ -5,6 +5,7 @@ import { bySpan, registerCost, shapeCost } from '../costs.js';
 import { leastStretch, withinReach } from '../hands.js';
 import { layoutOf, placeHome } from '../home.js';
 import {
+  centreOf,
   countFaults,
   countLowClusters,
   countMuddy,
@@ -19,8 +20,8 @@ import { rowsUnderMelody } from '../melody.js';
 import { distinctRows, MAX_ROWS, movedRows, withNotes, withoutBass } from '../rows.js';
 
 const IDEAL_TOP = 70;
-// Where the middle of a voicing lies when it is led with no register chosen.
-const USUAL_CENTRE = [60, 66];
+// How far the middle of a voicing may lie from that of a chosen register.
+const LEEWAY = [-2, 2];
 const OCTAVES = [0, -1, 1, -2, 2, -3, 3];
 const TRIAD = 3;
 
@@ -105,8 +106,7 @@ function priced(rows, ask) {
 }
 
 function inRegister(rows, ask) {
-  const centreOf = (notes) => notes.reduce((sum, note) => sum + note) / notes.length;
-  const stray = ({ notes }) => outside(centreOf(notes) - offsetOf(ask), USUAL_CENTRE);
+  const stray = ({ notes }) => outside(centreOf(notes) - ask.centre - offsetOf(ask), LEEWAY);
   return leastBy(clearest(inEveryOctave(withHome(rows))), stray).sort(bySpan);
 }
 
@@ -117,8 +117,9 @@ export const STANDARD = {
   rowsUnder: (ask) => clearest(inEveryOctave(rowsFor(ask), (top) => top === ask.topNote)),
   lastResort(ask) {
     const isJustUnder = (top) => top < ask.topNote && top >= ask.topNote - 12;
-    return rowsUnderMelody(inEveryOctave(withHome(rowsFor(ask)), isJustUnder), ask);
+    return rowsUnderMelody(inEveryOctave(withHome(rowsFor(ask)), isJustUnder), ask, MAX_ROWS);
   },
+  drifts: true,
   smoothRows: 12,
   // The octave below frees the bass, and keeps the register from drifting up.
   choices: (rows, ask) => priced(ask.shift === 0 ? [...rows, ...movedRows(rows, -1)] : rows, ask),

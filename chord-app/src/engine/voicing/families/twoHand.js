@@ -41,7 +41,9 @@ function leftParts(palette, tones) {
 
 function shapesOf(palette) {
   const { tones, third, seventh, sixth } = palette;
-  const named = overBassOnly(palette, tones).filter((t) => t !== DEGREES[5] || tones.length <= 3);
+  const named = overBassOnly(palette, tones).filter(
+    (t) => t !== DEGREES[5] || tones.length <= (seventh || sixth ? 3 : 4)
+  );
   const needed = mostImportant(named, MAX_TONES);
   const inLeft = [seventh, third, sixth, DEGREES.R]
     .filter((tone) => needed.includes(tone))

@@ -6,9 +6,6 @@ import { colourTones, guideTones, overBassOnly, rotations, stackParts } from './
 const TRIADS = { maj: [0, 4, 7], min: [0, 3, 7], aug: [0, 4, 8] };
 const MOST_UNDER_TRIAD = 3;
 
-const qualityCost = (quality) =>
-  ({ maj: 0, min: WEIGHTS.minorTriad, aug: WEIGHTS.augmentedTriad })[quality];
-
 /** Each triad that the chord's tones and tensions can make, as `{ quality, tones }`. */
 function triadsOf({ tones, optional, strong }) {
   const pool = [...tones, ...optional, ...strong];
@@ -52,14 +49,12 @@ function shapesOf(palette) {
   if (!palette.seventh || !palette.third) return [];
   const colours = [...colourTones(palette), ...palette.optional, ...palette.strong];
   return triadsOf(palette).flatMap(({ quality, tones }) => {
-    const plain = tones.filter((tone) => !colours.includes(tone)).length;
     const { under, leftOver } = tonesUnder(palette, tones);
-    const fits = plain < tones.length && under.length <= MOST_UNDER_TRIAD;
+    const fits = tones.some((tone) => colours.includes(tone)) && under.length <= MOST_UNDER_TRIAD;
     if (!fits || isAtOdds([...tones, ...under])) return [];
     const penalty =
-      qualityCost(quality) +
+      (quality === 'maj' ? 0 : WEIGHTS.notMajorTriad) +
       WEIGHTS.strongTension * tones.filter((tone) => palette.strong.includes(tone)).length +
-      WEIGHTS.plainToneInTriad * plain +
       WEIGHTS.toneUnderTriad * leftOver;
     return rotations(palette, under).flatMap((left) =>
       rotations(palette, tones).flatMap((triad) => stackParts([0, ...left], triad, 1, { penalty }))
