@@ -27,7 +27,7 @@ test('the keyboard scrolls back to a chord that was chosen on another tab', asyn
   await app.typeSymbol('Dm7');
   await app.tab('Explorer');
   await app.choice('Rootless').tap();
-  await app.button('Use D F A C E').nth(1).tap();
+  await app.button('Use D2 F3 A3 C4 E4').tap();
   await expect(app.heading('Builder')).toBeVisible();
   for (const note of [38, 64]) await expect(app.byId(`key-${note}-lit`)).toBeInViewport();
 });

@@ -1,69 +1,73 @@
-import { useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import Button from '../components/Button';
+import BuilderActions from '../components/chord/BuilderActions';
 import BuilderBody from '../components/chord/BuilderBody';
+import NoteEditor from '../components/chord/NoteEditor';
 import SymbolField from '../components/chord/SymbolField';
+import { useTypedChord } from '../components/chord/useTypedChord';
 import ErrorText from '../components/ErrorText';
 import Page from '../components/Page';
-import ProgressionPicker from '../components/progressions/ProgressionPicker';
 import { SPACE } from '../constants/tokens';
-import { passGate, useLocks } from '../stores/gate';
-import { addCurrentChord } from '../stores/stepEdits';
+import {
+  changeChord,
+  currentChord,
+  mayEditNotes,
+  setNotes,
+  shiftChord,
+  startNewChord,
+  typeChord,
+  useCurrentChord,
+} from '../stores/chordStore';
+import { playChord } from '../stores/playbackStore';
+import { useStableCallback } from '../utils/useStableCallback';
+import { useWhileFocused } from '../utils/useWhileFocused';
 
 /** The Builder tab, or with an `insertInto` progression the Designer's way to add a chord. */
 export default function BuilderScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const locked = useLocks();
-  const [error, setError] = useState(null);
-  const [picking, setPicking] = useState(false);
   const insertInto = route.params?.insertInto;
+  useLayoutEffect(() => (insertInto ? startNewChord() : undefined), [insertInto]);
+  const current = useWhileFocused(useCurrentChord());
+  const [editing, setEditing] = useState(false);
+  useEffect(() => navigation.addListener('blur', () => setEditing(false)), [navigation]);
 
-  const add = () => {
-    if (!insertInto) setPicking(passGate('editProgressions'));
-    else if (navigation.isFocused() && addCurrentChord(insertInto)) navigation.goBack();
+  // Whatever is tapped acts on a symbol that was typed without Enter.
+  const typed = useTypedChord(typeChord, current);
+  const takeTyped = useStableCallback(typed.take);
+  const handlers = {
+    onChange: useStableCallback(typed.before(changeChord)),
+    onShift: useStableCallback(typed.before(shiftChord)),
+    onPlay: useStableCallback(() => takeTyped() && playChord(currentChord().voicing.notes)),
+    onEditNotes: useStableCallback(() => setEditing(takeTyped() && mayEditNotes())),
   };
 
   return (
     <Page
       title={t(insertInto ? 'designer.addChord' : 'tabs.Builder')}
       onBack={insertInto && navigation.goBack}
-      action={<SymbolField error={error} onError={setError} />}
+      action={<SymbolField typed={typed} style={styles.field} />}
     >
-      <ErrorText style={styles.error}>{error}</ErrorText>
-      <BuilderBody />
-      <View style={styles.actions}>
-        <Button
-          label={t('builder.explore')}
-          onPress={() => navigation.navigate(insertInto ? 'InsertExplorer' : 'Explorer')}
-          style={styles.action}
+      <ErrorText style={styles.error}>{typed.error}</ErrorText>
+      {editing ? (
+        <NoteEditor
+          chord={current.chord}
+          voicing={current.voicing}
+          onChange={setNotes}
+          onDone={() => setEditing(false)}
         />
-        <Button
-          kind="primary"
-          label={t('builder.addToProgression')}
-          locked={locked('editProgressions')}
-          onPress={add}
-          style={styles.action}
-        />
-      </View>
-      {picking && (
-        <ProgressionPicker
-          onClose={() => setPicking(false)}
-          onOpen={(id) => navigation.navigate('Designer', { id })}
-        />
+      ) : (
+        <>
+          <BuilderBody current={current} {...handlers} />
+          <BuilderActions navigation={navigation} insertInto={insertInto} takeTyped={takeTyped} />
+        </>
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { width: '48%', maxWidth: 280 },
   error: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  actions: {
-    flexDirection: 'row',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-  },
-  action: { flex: 1, paddingHorizontal: SPACE.sm },
 });

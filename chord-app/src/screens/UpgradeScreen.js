@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Page from '../components/Page';
+import LeadingDemo from '../components/pro/LeadingDemo';
 import RestoreForm from '../components/pro/RestoreForm';
 import UpgradeNotice from '../components/pro/UpgradeNotice';
 import ReadingColumn from '../components/ReadingColumn';
@@ -60,6 +61,7 @@ export default function UpgradeScreen({ navigation }) {
             </View>
           ))}
         </View>
+        {forSale && <LeadingDemo />}
         <View style={styles.price}>
           {(busy || (priceLoading && forSale)) && (
             <ActivityIndicator aria-label={t('common.loading')} color={COLORS.teal} />

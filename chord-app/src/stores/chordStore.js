@@ -5,25 +5,45 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { NEEDS_PRO } from '../constants/gating';
 import {
-  DEFAULT_REACH,
+  DEFAULT_CHORD,
   describeSteps,
   editChord,
-  exploreVoicings,
-  familiesFor,
   homeVoicing,
+  keyName,
   listVoicings,
+  MELODY_RANGE,
   plainTriad,
 } from '../engine';
-import { rangeOf } from '../utils/keyLayout';
 import { changesFromSymbol, gatedFields, keepsVoicing, tryEdit, tryShift } from './chordEdits';
 import { hasPro, passGate, passGates, useIsPro } from './gate';
 import { changeSettings, useSettingsStore } from './settingsStore';
+import { showToast } from './toastStore';
 
-/** The Explorer's `family`. The Builder's chord is the settings' `lastChord` and `lastVoicing`. */
-export const useChordStore = create(() => ({ family: 'standard' }));
+/**
+ * The Explorer's `family` and `topNote`. The Builder's chord is the settings' `lastChord` and
+ * `lastVoicing`, or a `draft` of the two while a chord is being made for a progression.
+ */
+export const useChordStore = create(() => ({ family: null, topNote: null, draft: null }));
 
-const { setState } = useChordStore;
-const settings = useSettingsStore.getState;
+const { getState, setState } = useChordStore;
+const settings = () => ({ ...useSettingsStore.getState(), ...getState().draft });
+
+function keep(chosen) {
+  const { draft } = getState();
+  if (draft) setState({ draft: { ...draft, ...chosen } });
+  else changeSettings(chosen);
+}
+
+/** Sets the Builder's own chord aside for a clean one. Gives the function that brings it back. */
+export function startNewChord() {
+  const owner = Symbol();
+  const lastChord = { ...DEFAULT_CHORD, spelling: settings().defaultSpelling };
+  setState({ draft: { owner, lastChord, lastVoicing: null } });
+  // The next screen can open before this one has slid away.
+  return () => {
+    if (getState().draft?.owner === owner) setState({ draft: null });
+  };
+}
 
 const isFree = (fields) => !fields.some(([feature, value]) => NEEDS_PRO[feature](value));
 const pickedFields = (family, { rank }) => [
@@ -53,8 +73,9 @@ export function useCurrentChord() {
   const stored = useSettingsStore(
     useShallow(({ lastChord, lastVoicing, reach }) => ({ lastChord, lastVoicing, reach }))
   );
+  const draft = useChordStore((state) => state.draft);
   const pro = useIsPro();
-  return useMemo(() => visible(stored, pro), [stored, pro]);
+  return useMemo(() => visible({ ...stored, ...draft }, pro), [stored, draft, pro]);
 }
 
 /** The remembered chord in another spelling, with all that only Pro shows of it. */
@@ -70,10 +91,9 @@ export function changeChord(changes) {
   const edited = tryEdit(chord, changes);
   if (!edited) return false;
   const { lastChord, lastVoicing } = settings();
-  if (!keepsVoicing(chord, edited, changes))
-    changeSettings({ lastChord: edited, lastVoicing: null });
-  else if (chord === lastChord) changeSettings({ lastChord: edited, lastVoicing });
-  else if ('spelling' in changes) changeSettings(respelled(edited.spelling));
+  if (!keepsVoicing(chord, edited, changes)) keep({ lastChord: edited, lastVoicing: null });
+  else if (chord === lastChord) keep({ lastChord: edited, lastVoicing });
+  else if ('spelling' in changes) keep(respelled(edited.spelling));
   return true;
 }
 
@@ -86,7 +106,7 @@ export function shiftChord(direction) {
   const lastVoicing = current.isPicked
     ? { notes: shifted.voicing.notes, family: current.family }
     : null;
-  changeSettings({ lastChord: shifted.chord, lastVoicing });
+  keep({ lastChord: shifted.chord, lastVoicing });
 }
 
 /** Sets the default spelling, and respells the Builder's chord so that the choice shows. */
@@ -97,30 +117,22 @@ export function chooseFamily(family) {
   if (passGate('family', family)) setState({ family });
 }
 
-/** "Use": makes a voicing the Builder's. Notes set by hand have no family. Gives whether it did. */
-export function pickVoicing({ chord, voicing }, family = null) {
+/** Lists only voicings under this note, or all for null. */
+export function chooseTopNote(topNote) {
+  if (!passGate('topNote', topNote)) return;
+  if (topNote === null || topNote >= MELODY_RANGE.min) setState({ topNote });
+  else showToast('explorer.topTooLow', { values: { name: keyName(MELODY_RANGE.min) } });
+}
+
+/** "Use": makes a voicing the Builder's. Gives whether it did. */
+export function pickVoicing({ chord, voicing }, family) {
   const allowed = passGates([...gatedFields(chord), ...pickedFields(family, voicing)]);
-  if (allowed) changeSettings({ lastChord: chord, lastVoicing: { notes: voicing.notes, family } });
+  if (allowed) keep({ lastChord: chord, lastVoicing: { notes: voicing.notes, family } });
   return allowed;
 }
 
-/** The Explorer's `families`, `family` and `rows`. Locked rows are only a `lockedCount`. */
-export function useExplorer(chord) {
-  const pro = useIsPro();
-  const chosen = useChordStore((state) => state.family);
-  const reach = useSettingsStore((state) => (pro ? state.reach : DEFAULT_REACH));
-  const families = useMemo(() => familiesFor(chord), [chord]);
-  const family = pro && families.includes(chosen) ? chosen : 'standard';
-  return useMemo(() => {
-    const all = exploreVoicings(chord, { family, reach });
-    const rows = all.filter(({ voicing }) => pro || !NEEDS_PRO.voicingRank(voicing.rank));
-    return {
-      families,
-      family,
-      rows,
-      lockedCount: all.length - rows.length,
-      homeId: family === 'standard' ? homeVoicing(chord).id : null,
-      range: rangeOf(rows.map((row) => row.voicing)),
-    };
-  }, [chord, families, family, reach, pro]);
-}
+export const mayEditNotes = () => passGate('editNotes');
+
+/** Gives the Builder notes that were set by hand, and their name. Gives whether it did. */
+export const setNotes = ({ chord, notes }) =>
+  mayEditNotes() && pickVoicing({ chord, voicing: { notes } }, null);

@@ -75,8 +75,32 @@ describe('the Builder', () => {
     }
   );
 
+  test.each([
+    [[38, 53, 57, 60, 64], 'A'],
+    [[50, 60, 64, 65, 69], 'B'],
+  ])('has the form and hands of rootless %j after a restart', async (notes, form) => {
+    const rows = exploreVoicings(parseChord('Dm7'), { family: 'rootless' });
+    const row = rows.find(({ voicing }) => `${voicing.notes}` === `${notes}`);
+    app.pickVoicing(row, 'rootless');
+    const hands = { left: notes.slice(0, 1), right: notes.slice(1) };
+    expect(row.voicing).toMatchObject({ form, hands });
+    expect((await afterRestart()).voicing).toMatchObject({ notes, form, hands });
+  });
+
+  test('has its own chord back after one is made for a progression', async () => {
+    app.typeChord(parseChord('G7b9/B'));
+    const endFirst = app.startNewChord();
+    const endSecond = app.startNewChord();
+    endFirst();
+    app.changeChord({ quality: 'maj7' });
+    expect(chordSymbol(app.currentChord().chord)).toBe('Cmaj7');
+    endSecond();
+    expect(chordSymbol(app.currentChord().chord)).toBe('G7(♭9)/B');
+    expect(chordSymbol((await afterRestart()).chord)).toBe('G7(♭9)/B');
+  });
+
   test('keeps notes that were set by hand, which need Pro', async () => {
-    app.pickVoicing({ chord: DEFAULT_CHORD, voicing: { notes: [37, 60, 96] } });
+    app.setNotes({ chord: DEFAULT_CHORD, notes: [37, 60, 96] });
     expect(await afterRestart()).toMatchObject({ voicing: { notes: [37, 60, 96] }, family: null });
     expect((await afterRestart({ pro: false })).voicing).toEqual(homeVoicing(DEFAULT_CHORD));
   });

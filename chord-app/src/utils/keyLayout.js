@@ -47,8 +47,8 @@ export function rangeOf(voicings) {
   return notes.length > 0 ? [Math.min(...notes), Math.max(...notes)] : [MIDDLE_C, MIDDLE_C];
 }
 
-/** `[hand, [low, high]]` for each hand that plays in a Voicing. */
-export const handRanges = ({ hands = {} }) =>
+/** `[hand, [low, high]]` for each of a Voicing's hands that plays. */
+export const handRanges = (hands = {}) =>
   Object.entries(hands)
     .filter(([, notes]) => notes.length > 0)
     .map(([hand, notes]) => [hand, [notes[0], notes.at(-1)]]);

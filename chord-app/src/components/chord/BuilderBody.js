@@ -1,28 +1,45 @@
-import { useDeferredValue } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import { changeChord, shiftChord, useCurrentChord } from '../../stores/chordStore';
-import { useWhileFocused } from '../../utils/useWhileFocused';
+import { useLocks } from '../../stores/gate';
+import Button from '../Button';
 import ChordControls from './ChordControls';
 import ChordReadout from './ChordReadout';
 import Keyboard61 from './Keyboard61';
 
-/** The current chord: its controls, which scroll, over its symbol and keys, which stay in view. */
-export default function BuilderBody() {
-  const { chord, voicing } = useWhileFocused(useCurrentChord());
-  // The symbol and keys answer a tap first; the many chips follow a frame later.
-  const settled = useDeferredValue(chord);
+/** The `current` chord: its controls, which scroll, over its symbol and keys, which stay in view. */
+function BuilderBody({ current, onChange, onShift, onPlay, onEditNotes }) {
+  const { t } = useTranslation();
+  const locked = useLocks();
+  const { chord, voicing, isPicked, family } = current;
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
-        <ChordControls chord={settled} onChange={changeChord} onShift={shiftChord} />
+        <ChordControls
+          chord={chord}
+          spread={isPicked && family !== 'standard' ? null : chord.spread}
+          onChange={onChange}
+          onShift={onShift}
+        />
       </ScrollView>
-      <ChordReadout chord={chord} voicing={voicing} />
+      <ChordReadout chord={chord} voicing={voicing} onPlay={onPlay}>
+        <Button
+          iconOnly
+          icon={Pencil}
+          label={t('notes.edit')}
+          locked={locked('editNotes')}
+          onPress={onEditNotes}
+        />
+      </ChordReadout>
       <Keyboard61 chord={chord} voicing={voicing} />
     </>
   );
 }
+
+export default memo(BuilderBody);
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },

@@ -8,8 +8,8 @@ import AppText from '../AppText';
 const HEIGHT = 18;
 const LABEL_WIDTH = 44;
 
-/** The strip under the keys, with a bracket for each hand of the `voicing`, if there is one. */
-export default function KeyHands({ voicing, keyWidth }) {
+/** The strip under the keys, with a bracket for each of the `hands`, if there are any. */
+export default function KeyHands({ hands, keyWidth }) {
   const { t } = useTranslation();
   const bracket = ([hand, range]) => {
     const [left, right] = edgesOf(range).map((edge) => edge * keyWidth);
@@ -28,7 +28,7 @@ export default function KeyHands({ voicing, keyWidth }) {
   };
   return (
     <View aria-hidden style={styles.strip}>
-      {voicing && handRanges(voicing).map(bracket)}
+      {handRanges(hands).map(bracket)}
     </View>
   );
 }

@@ -22,7 +22,7 @@ const PLACES = KEYBOARD_NOTES.map((note) => {
 const Target = memo(KeyTarget);
 
 /** An empty button over each key, for screen readers and the Tab key. Fingers do not use them. */
-export default function KeyTargets({ chord, voicing, markedNote, showHands, onActivate }) {
+export default function KeyTargets({ chord, voicing, markedNote, hands, onActivate }) {
   const { t } = useTranslation();
   const lit = voicing?.notes ?? [];
   const names = chord && noteNames(chord, lit, { octaves: true });
@@ -32,8 +32,8 @@ export default function KeyTargets({ chord, voicing, markedNote, showHands, onAc
     const words = [names?.[index] ?? keyName(note, chord?.spelling)];
     if (index >= 0) {
       words.push(t(note === voicing.bass ? 'keyboard.bass' : 'keyboard.tone'));
-      const hand = ['left', 'right'].find((side) => voicing.hands?.[side].includes(note));
-      if (showHands && hand) words.push(t(`keyboard.${hand}`));
+      const hand = ['left', 'right'].find((side) => hands?.[side].includes(note));
+      if (hand) words.push(t(`keyboard.${hand}`));
     }
     if (note === markedNote) words.push(t('keyboard.marked'));
     return words.join(', ');

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PIANO_COLORS, RADIUS, SPACE } from '../../constants/tokens';
-import { HIGHEST_NOTE, LOWEST_NOTE, noteDegrees, pitchName, shortName } from '../../engine';
-import { useLocks } from '../../stores/gate';
+import { HIGHEST_NOTE, LOWEST_NOTE, pitchName, shortName } from '../../engine';
+import { useHandsAndDegrees } from '../../stores/handsAndDegrees';
 import { prepareKeys } from '../../stores/playbackStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { useScreenShape } from '../../utils/useScreenShape';
@@ -38,13 +38,12 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
   const { t } = useTranslation();
   const { tall } = useScreenShape();
   const showLabels = useSettingsStore((settings) => settings.showKeyLabels);
-  const detailed = !useLocks()('handsAndDegrees');
+  const details = useHandsAndDegrees(voicing, chord);
   const { keyWidth, ...scroll } = useKeyScroll({ voicing, range, steady, markedNote });
   const keyHeight = tall && !compact ? 112 : 84;
   const radius = Math.min(RADIUS.key, keyWidth / 4);
   const size = { lowest: LOWEST_NOTE, highest: HIGHEST_NOTE, keyWidth, keyHeight, radius };
   const lit = voicing?.notes ?? NO_NOTES;
-  const inDegrees = detailed && Boolean(chord);
   const activate = useStableCallback((note) => {
     strikeKey(note);
     onKey?.(note);
@@ -66,8 +65,8 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
         onKey={onKey}
         above={<KeyOctaves keyWidth={keyWidth} />}
         below={
-          detailed ? (
-            <KeyHands voicing={voicing} keyWidth={keyWidth} />
+          details ? (
+            <KeyHands hands={details.hands} keyWidth={keyWidth} />
           ) : (
             <View style={styles.lip} />
           )
@@ -77,17 +76,17 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
             chord={chord}
             voicing={voicing}
             markedNote={markedNote}
-            showHands={detailed}
+            hands={details?.hands}
             onActivate={activate}
           />
         }
       >
-        {showLabels && !inDegrees && <KeyNames />}
+        {showLabels && !details?.degrees && <KeyNames />}
         <KeyShapes lit={lit} markedNote={markedNote} size={size} />
         {voicing && (
           <KeyMarks
             voicing={voicing}
-            labels={showLabels && (inDegrees ? noteDegrees : lettersOf)(chord, lit)}
+            labels={showLabels && (details?.degrees || lettersOf(chord, lit))}
             markedNote={markedNote}
             size={size}
           />

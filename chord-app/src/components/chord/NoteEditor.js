@@ -8,6 +8,7 @@ import { keyName } from '../../engine';
 import { rangeOf } from '../../utils/keyLayout';
 import { nameWithOctave } from '../../utils/voicingText';
 import Button from '../Button';
+import { useOverlay } from '../useOverlay';
 import ChordReadout from './ChordReadout';
 import Keyboard61 from './Keyboard61';
 import NoteTools from './NoteTools';
@@ -26,11 +27,12 @@ function fewNotes(t, notes, names) {
  * Edits a chord's voicing on the keys. It stands in for the readout, the keyboard and the controls,
  * and `compact` puts the keys first, as in a sheet. `onChange({ chord, notes })` gives whether it
  * took them, and is called only with notes that have a name. With `hasMelody`, the top note need
- * not belong to the chord.
+ * not belong to the chord. `children` follow the controls.
  */
-export default function NoteEditor({ compact, onDone, ...edited }) {
+export default function NoteEditor({ compact, onDone, children, ...edited }) {
   const { t } = useTranslation();
   const draft = useNoteDraft(edited);
+  useOverlay(onDone);
   const { chord, notes, marked } = draft;
   const [range] = useState(() => rangeOf([edited.voicing]));
   const voicing = chord ? edited.voicing : notes.length > 0 ? { notes } : undefined;
@@ -38,11 +40,12 @@ export default function NoteEditor({ compact, onDone, ...edited }) {
     chord ? nameWithOctave(chord, note) : keyName(note, edited.chord.spelling);
 
   const done = (
-    <Button iconOnly kind="primary" icon={Check} label={t('notes.done')} onPress={onDone} />
+    <Button iconOnly kind="primary" icon={Check} label={t('common.done')} onPress={onDone} />
   );
   const tools = (
     <ScrollView style={styles.fill} contentContainerStyle={styles.tools}>
       <NoteTools draft={draft} nameOf={nameOf} />
+      {children}
     </ScrollView>
   );
   return (

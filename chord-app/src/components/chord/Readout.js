@@ -18,10 +18,10 @@ function titleSize({ length }, tall) {
 }
 
 /** The bar over the keys: a `title`, the `names` of some `notes`, and a button that plays them. */
-export default function Readout({ title, names, remarks, notes, children }) {
+export default function Readout({ title, names, remarks, notes, onPlay, children }) {
   const { t } = useTranslation();
   const { tall } = useScreenShape();
-  const strike = useStrike(() => playChord(notes));
+  const strike = useStrike(onPlay ?? (() => playChord(notes)));
   useEffect(() => {
     if (notes.length > 0) prepareChord(notes);
   }, [notes]);

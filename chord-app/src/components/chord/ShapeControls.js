@@ -19,6 +19,7 @@ export default function ShapeControls({
   chord,
   inversion = 'bass' in chord ? null : chord.inversion,
   spread = chord.spread,
+  hideInversion,
   hideSpread,
   onChange,
   onShift,
@@ -27,18 +28,20 @@ export default function ShapeControls({
   const locked = useLocks();
   return (
     <>
-      <ChipGroup
-        label={t('chord.inversion')}
-        columns={4}
-        options={INVERSIONS.map((value) => ({
-          value,
-          label: t(`inversion.${value}`),
-          locked: locked('inversion', value),
-          disabled: value >= inversionCount(chord),
-        }))}
-        selected={inversion}
-        onSelect={(value) => onChange({ inversion: value })}
-      />
+      {!hideInversion && (
+        <ChipGroup
+          label={t('chord.inversion')}
+          columns={4}
+          options={INVERSIONS.map((value) => ({
+            value,
+            label: t(`inversion.${value}`),
+            locked: locked('inversion', value),
+            disabled: value >= inversionCount(chord),
+          }))}
+          selected={inversion}
+          onSelect={(value) => onChange({ inversion: value })}
+        />
+      )}
       {!hideSpread && (
         <ChipGroup
           label={t('chord.spread')}

@@ -2,6 +2,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { COLORS, HAND_COLORS, PIANO_COLORS } from '../../constants/tokens';
 import { isBlackKey } from '../../engine';
+import { useHandsAndDegrees } from '../../stores/handsAndDegrees';
 import { BLACK_KEY_SCALE, edgesOf, handRanges, keyBox, notesBetween } from '../../utils/keyLayout';
 import { keysPath } from '../../utils/keyPaths';
 
@@ -31,7 +32,8 @@ function keysAtRest(size) {
 const FILLS = [PIANO_COLORS.white[0], PIANO_COLORS.case, COLORS.purple, COLORS.lilac];
 
 /** A Voicing on whole octaves around `low` to `high`. It is a few paths, so long lists stay quick. */
-export default function MiniKeyboard({ voicing, low, high, showHands }) {
+export default function MiniKeyboard({ voicing, low, high }) {
+  const hands = useHandsAndDegrees(voicing)?.hands;
   const lowest = low - (low % 12);
   const octaves = Math.max(FEWEST_OCTAVES, Math.ceil((high - lowest) / 12));
   const highest = lowest + 12 * octaves;
@@ -68,7 +70,7 @@ export default function MiniKeyboard({ voicing, low, high, showHands }) {
           stroke={COLORS.onBright}
         />
       )}
-      {showHands && handRanges(voicing).map(bracket)}
+      {handRanges(hands).map(bracket)}
     </Svg>
   );
 }

@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import { useLocks } from '../../stores/gate';
+import { bassOf } from '../../engine';
 import { useScreenShape } from '../../utils/useScreenShape';
 import LockedRow from './LockedRow';
 import { useReadyRows } from './useReadyRows';
@@ -13,12 +13,21 @@ const ROW_HEIGHT = 100;
 const FRAME_HEIGHT = 350;
 
 /** The Explorer's rows, and after them a placeholder for each that is locked. */
-export default function VoicingList({ rows, lockedCount, shown, homeId, range, onShow, onUse }) {
+export default function VoicingList({
+  rows,
+  lockedCount = 0,
+  shown,
+  inUse,
+  homeId,
+  range,
+  onShow,
+  onUse,
+}) {
   const { wide, height } = useScreenShape();
-  const showHands = !useLocks()('handsAndDegrees');
   const columns = wide ? 2 : 1;
   const linesInView = Math.max(1, Math.ceil((height - FRAME_HEIGHT) / ROW_HEIGHT));
   const lockedRanks = Array.from({ length: lockedCount }, (_, index) => rows.length + index + 1);
+  const mixesBasses = rows.some(({ chord }) => bassOf(chord) !== bassOf(rows[0].chord));
   const items = [...rows, ...lockedRanks];
 
   // New rows are drawn in two goes: those in view at once, and the rest in the background.
@@ -37,8 +46,8 @@ export default function VoicingList({ rows, lockedCount, shown, homeId, range, o
           row={item}
           isHome={item.voicing.id === homeId}
           isShown={item === shown}
-          showSymbol={rows.at(-1).chord !== rows[0].chord}
-          showHands={showHands}
+          isInUse={item === inUse}
+          showSymbol={mixesBasses}
           low={range[0]}
           high={range[1]}
           onShow={onShow}

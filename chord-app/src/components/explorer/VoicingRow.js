@@ -10,12 +10,16 @@ import Button from '../Button';
 import Tappable from '../Tappable';
 import MiniKeyboard from './MiniKeyboard';
 
-/** One Explorer row. `showSymbol` is for lists that mix inversions. */
-function VoicingRow({ row, isHome, isShown, showSymbol, showHands, low, high, onShow, onUse }) {
+/** One of `voicingRows`. `showSymbol` is for lists that mix inversions. Use needs an `onUse`. */
+function VoicingRow({ row, isHome, isShown, isInUse, showSymbol, low, high, onShow, onUse }) {
   const { t } = useTranslation();
-  const { chord, voicing } = row;
-  const names = spelledNotes(chord, voicing.notes);
+  const { chord, voicing, family, sharesNames } = row;
+  const names = spelledNotes(chord, voicing.notes, { octaves: sharesNames });
+  // A rootless voicing is the notes over its bass.
+  const headline =
+    family === 'rootless' && voicing.bass !== null ? names.replace('  ', ' | ') : names;
   const details = [
+    isInUse && t('explorer.inUse'),
     showSymbol && chordSymbol(chord),
     rangeLabel(chord, voicing),
     isHome && t('explorer.home'),
@@ -25,24 +29,27 @@ function VoicingRow({ row, isHome, isShown, showSymbol, showHands, low, high, on
     <View testID="voicing" style={[styles.card, isShown && styles.shown]}>
       <Tappable
         aria-label={[names, ...details].join(', ')}
+        aria-current={isShown}
         onPress={() => onShow(row)}
         style={styles.body}
       >
-        <AppText music bold>
-          {names}
+        <AppText size={sharesNames ? 'small' : 'body'} music bold>
+          {headline}
         </AppText>
         <AppText size="caption" color="muted" music>
           {details.join(DOT)}
         </AppText>
-        <MiniKeyboard voicing={voicing} low={low} high={high} showHands={showHands} />
+        <MiniKeyboard voicing={voicing} low={low} high={high} />
       </Tappable>
-      <Button
-        kind={isShown ? 'primary' : 'quiet'}
-        label={t('explorer.use')}
-        aria-label={t('explorer.useNotes', { names })}
-        onPress={() => onUse(row)}
-        style={styles.use}
-      />
+      {onUse && (
+        <Button
+          kind={isInUse ? 'primary' : 'quiet'}
+          label={t('explorer.use')}
+          aria-label={t('explorer.useNotes', { names })}
+          onPress={() => onUse(row)}
+          style={styles.use}
+        />
+      )}
     </View>
   );
 }
