@@ -40,7 +40,7 @@ test('Stop, Undo and Redo are in reach on the smallest phone', async ({ app, pag
   const sheet = await openSheet(app, { chart: 'C F G', loop: true }, 1);
   await app.button('Play from here').tap();
   await app.choice('min').tap();
-  await sheet.button('Undo').tap();
+  await sheet.button('Undo last edit').tap();
   await expect(app.symbol).toHaveText('F');
   await sheet.button('Redo').tap();
   await expect(app.symbol).toHaveText('Fm');
@@ -87,26 +87,32 @@ test('with no bass, moving the lowest note leaves the chord as written', async (
 
 test('a row of any family is pinned by a tap, and the rows hold still', async ({ app }) => {
   const sheet = await openSheet(app, { chart: 'Dm7 G7 C' }, 1, 'voicing');
-  const inUse = sheet.root.getByTestId('voicing').getByRole('button', { pressed: true });
+  const inUse = app.rows.locator('[aria-current=true]');
   await expect(inUse).toHaveText(await app.rows.first().textContent());
   await app.choice('Shell').tap();
   await expect(inUse).toHaveCount(0);
-  const second = await app.rows.nth(1).textContent();
+  const second = await app.rows.nth(1).getByText(/\d/).first().textContent();
   await sheet.pinRow(1);
   await saved(app, 1).toMatchObject({ voicingFamily: 'shell', voicingNotes: anyPin });
-  await expect(inUse).toHaveText(second);
-  await expect(app.rows.nth(1)).toHaveText(second);
+  await expect(inUse).toContainText(second);
+  await expect(app.rows.nth(1)).toContainText(second);
   await app.button('Auto').tap();
   await expect(app.choice('Standard')).toBeChecked();
 });
 
-test('a typed chord replaces the step, and bad text says why', async ({ app }) => {
+test('a typed chord replaces the step, with or without Enter, and bad text says why', async ({
+  app,
+}) => {
   const sheet = await openSheet(app, { chart: 'C N.C.' }, 0);
   await app.typeSymbol('C9b9');
   await expect(sheet.root.getByRole('alert')).toHaveText('“C9b9” cannot have both 9 and ♭9.');
-  await app.typeSymbol('f#m7b5');
+  await app.typeSymbol('f#m7');
+  await expect(app.symbol).toHaveText('F♯m7');
+  const field = app.field(app.words.builder.typeChord);
+  await field.fill('f#m7b5');
   await app.button('Next chord').tap();
-  await app.typeSymbol('B7');
+  await field.fill('B7');
+  await app.button('Done').tap();
   await expect(app.cardSymbols).toHaveText(['F♯m7♭5', 'B7']);
 });
 
@@ -168,7 +174,7 @@ test('typing 20 as a length leaves it at 4', async ({ app }) => {
   await length.clear();
   await length.pressSequentially('12,5');
   await savedField(app, 'durationBeats').toEqual([12.5, 4]);
-  await sheet.button('Undo').tap();
+  await sheet.button('Undo last edit').tap();
   await expect(length).toHaveValue('4');
 });
 

@@ -90,10 +90,12 @@ export function changeStepChord(id, stepId, changes) {
 }
 
 /** Replaces a step's chord by a typed one, which is led afresh. A rest becomes that chord. */
-export const typeStepChord = (id, stepId, typed) =>
-  stepOf(id, stepId).chord
-    ? changeStepChord(id, stepId, changesFromSymbol(typed))
-    : changeStep(id, stepId, { chord: inSpelling(typed) });
+export function typeStepChord(id, stepId, typed) {
+  // The symbol may have waited in its field while the step was deleted.
+  const step = recordOf(id) && stepOf(id, stepId);
+  if (step?.chord) return changeStepChord(id, stepId, changesFromSymbol(typed));
+  return Boolean(step) && changeStep(id, stepId, { chord: inSpelling(typed) });
+}
 
 /** Pins a row: a `voicing`, the `chord` that it sounds as, and its `family` if it has one. */
 export const pinStep = (id, stepId, row) =>

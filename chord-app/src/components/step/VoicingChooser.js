@@ -8,7 +8,7 @@ import { pinStep } from '../../stores/stepEdits';
 import { rowsFor } from '../../stores/stepVoicing';
 import { rangeOf } from '../../utils/keyLayout';
 import { useStableCallback } from '../../utils/useStableCallback';
-import FamilyChips from '../chord/FamilyChips';
+import FamilyStrip from '../explorer/FamilyStrip';
 import VoicingList from '../explorer/VoicingList';
 import AutoButton from './AutoButton';
 import { heard } from './heard';
@@ -17,6 +17,11 @@ import { useLeadingOptions } from './useLeadingOptions';
 const nameOf = ({ chord, voicing }) => `${chordSymbol(chord)} ${voicing.id}`;
 // All that the rows depend on. A pin changes none of it, so they hold still while they are tried.
 const askOf = ({ chord, topNote }) => JSON.stringify([{ ...chord, octaveShift: 0 }, topNote]);
+
+function headedBy(voiced, rows) {
+  const head = rows.find((row) => nameOf(row) === nameOf(voiced)) ?? voiced;
+  return [head, ...rows.filter((row) => row !== head)];
+}
 
 /**
  * The Explorer's rows for a step, in any family. A tap pins a row and sounds it. What sounded when
@@ -29,8 +34,9 @@ export default function VoicingChooser(job) {
   const [family, setFamily] = useState(voiced.family);
   const rows = useMemo(() => {
     const listed = locked ? [] : rowsFor(first.step, family, options);
-    if (family !== first.voiced.family) return listed;
-    return [first.voiced, ...listed.filter((row) => nameOf(row) !== nameOf(first.voiced))];
+    const all = family === first.voiced.family ? headedBy(first.voiced, listed) : listed;
+    // Between two neighbours a voicing's octave matters, so every row names it.
+    return all.map((row) => ({ ...row, sharesNames: true }));
   }, [first, family, options, locked]);
   const inUse = rows.find((row) => nameOf(row) === nameOf(voiced));
 
@@ -50,9 +56,7 @@ export default function VoicingChooser(job) {
     <>
       <View style={styles.choices}>
         <AutoButton {...job} />
-        <FamilyChips
-          hideLabel
-          scroll
+        <FamilyStrip
           families={[...new Set([first.voiced.family, ...suiting])]}
           selected={family}
           onSelect={(chosen) => passGate('editProgressions') && setFamily(chosen)}
@@ -75,7 +79,7 @@ const styles = StyleSheet.create({
   choices: {
     flexDirection: 'row',
     gap: SPACE.sm,
-    paddingLeft: SPACE.md,
+    paddingHorizontal: SPACE.md,
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,
   },
