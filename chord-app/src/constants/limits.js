@@ -1,9 +1,8 @@
+export { DURATION_BEATS, SWING_PERCENT, TEMPO_BPM } from '../engine/limits';
+
 export const MAX_STEPS = 512;
 export const MAX_NAME_LENGTH = 60;
 
-export const TEMPO_BPM = { min: 40, max: 240, step: 1 };
-export const SWING_PERCENT = { min: 0, max: 75, step: 1 };
-export const DURATION_BEATS = { min: 0.5, max: 16, step: 0.5 };
 export const VOLUME = { min: 0, max: 1, step: 0.05 };
 
 export const UNDO_MS = 5000;

@@ -8,8 +8,8 @@ import { showToast } from './toastStore';
 export async function exportProgression(id) {
   shieldTap();
   if (!passGate('exportMidi')) return;
-  const { progression, steps, voicings } = recordOf(id);
-  const bytes = midiFile(progression, steps, { voicings });
+  const { progression, steps, voicings, reach } = recordOf(id);
+  const bytes = midiFile(progression, steps, { voicings, reach });
   try {
     await SharingService.shareMidi({ fileName: midiFileName(progression.name), bytes });
   } catch {

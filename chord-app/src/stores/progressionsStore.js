@@ -1,9 +1,11 @@
+import { MAX_STEPS } from '../constants/limits';
 import { barBeats, PRESETS } from '../engine';
 import i18n from '../locales/i18n';
 import { editedRecord, ledRecord } from '../services/storage/progressionRecord';
 import StorageService from '../services/storage/StorageService';
 import { numberedName } from '../utils/typedText';
 import { hasPro, passGate } from './gate';
+import { stepsInMetre } from './metre';
 import {
   hold,
   isListed,
@@ -111,12 +113,11 @@ export async function duplicateProgression(original) {
 
 /** Changes fields of an open progression. Gives false if that is refused. */
 export function changeProgression(id, changes) {
-  const { progression, steps } = recordOf(id);
-  const changed = { ...progression, ...changes };
-  return saveProgression({
-    progression: { ...changed, beatsPerBar: barBeats(changed.style) },
-    steps,
-  });
+  const changed = { ...recordOf(id).progression, ...changes };
+  const beatsPerBar = barBeats(changed.style);
+  const steps = stepsInMetre(recordOf(id), beatsPerBar);
+  if (steps.length > MAX_STEPS) showToast('chart.tooMany', { values: { max: MAX_STEPS } });
+  return saveProgression({ progression: { ...changed, beatsPerBar }, steps });
 }
 
 /** Gives a progression a preset's voicing, which new progressions then start with too. */

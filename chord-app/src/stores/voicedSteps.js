@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useShallow } from 'zustand/react/shallow';
 
-import { describeSteps, leadingOptions } from '../engine';
+import { barPlaces, describeSteps, leadingOptions } from '../engine';
 import { useProgressionsStore } from './progressionState';
 
 // A record has new `voicings` whenever it has been led, and only then.
@@ -34,15 +34,29 @@ export function voicedSteps(record) {
   return voicedByVoicings.get(record.voicings);
 }
 
+const placesByRecord = new WeakMap();
+
+/** The `{ bar, beat }` at which each of a record's steps starts. */
+export function placesOf(record) {
+  const { progression, steps } = record;
+  if (!placesByRecord.has(record))
+    placesByRecord.set(record, barPlaces(steps, progression.beatsPerBar));
+  return placesByRecord.get(record);
+}
+
 /** Part of an open progression, compared field by field so that other edits redraw nothing. */
 export const useProgression = (id, select) =>
   useProgressionsStore(useShallow(({ records }) => records[id] && select(records[id])));
 
-/** The same for one step: `select` gets `{ step, voiced, index, isLast }`. Null once it is gone. */
+/**
+ * The same for one step: `select` gets `{ step, voiced, index, isLast, bar, beat }` and the record.
+ * Null once the step is gone.
+ */
 export const useStep = (id, stepId, select) =>
   useProgression(id, (record) => {
-    const index = record.steps.findIndex((step) => step.id === stepId);
+    const { steps } = record;
+    const index = steps.findIndex((step) => step.id === stepId);
     if (index < 0) return null;
-    const isLast = index === record.steps.length - 1;
-    return select({ step: record.steps[index], voiced: voicedSteps(record)[index], index, isLast });
+    const place = { index, isLast: index === steps.length - 1, ...placesOf(record)[index] };
+    return select({ step: steps[index], voiced: voicedSteps(record)[index], ...place }, record);
   });

@@ -1,3 +1,4 @@
+import { DURATION_BEATS, SWING_PERCENT, TEMPO_BPM } from '../limits.js';
 import { STYLES } from './styles.js';
 
 const isWhole = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
@@ -6,19 +7,22 @@ export function demand(holds, field, expected, value) {
   if (!holds) throw new RangeError(`${field} must be ${expected}, not ${JSON.stringify(value)}`);
 }
 
+function demandWithin({ min, max, step }, field, value) {
+  const fits = typeof value === 'number' && isWhole(value / step, min / step, max / step);
+  demand(fits, field, `${min} to ${max} in steps of ${step}`, value);
+}
+
 /** Checks the fields of a Progression and its steps that decide when notes sound. */
 export function checkRhythm(progression, steps) {
   demand(progression && typeof progression === 'object', 'progression', 'a record', progression);
   const { tempo, style, swing } = progression;
-  demand(isWhole(tempo, 40, 240), 'tempo', 'a whole number from 40 to 240', tempo);
+  demandWithin(TEMPO_BPM, 'tempo', tempo);
   demand(STYLES.includes(style), 'style', `one of ${STYLES.join(', ')}`, style);
-  demand(isWhole(swing, 0, 75), 'swing', 'a whole number from 0 to 75', swing);
+  demandWithin(SWING_PERCENT, 'swing', swing);
   demand(Array.isArray(steps), 'steps', 'an array', steps);
-  steps.forEach((step, index) => {
-    const beats = step?.durationBeats;
-    const fits = typeof beats === 'number' && isWhole(beats * 2, 1, 32);
-    demand(fits, `steps[${index}].durationBeats`, '0.5 to 16 in halves', beats);
-  });
+  steps.forEach((step, index) =>
+    demandWithin(DURATION_BEATS, `steps[${index}].durationBeats`, step?.durationBeats)
+  );
 }
 
 export function checkVoicing(notes, field) {

@@ -23,11 +23,20 @@ export function stepEvents({ style, swing, voicing }, span, notes, field = 'voic
 /**
  * Every note of one pass as `{ note, startTick, endTick }`, by onset and then by pitch. A note
  * rings until it is struck again or its step ends. Playback and the MIDI file both come from here.
+ * `isWanted(note, voicing)` keeps only some of each step's notes.
  */
-export function noteEvents(progression, steps, voicings) {
+export function noteEvents(progression, steps, voicings, isWanted = () => true) {
   const spans = stepSpans(progression, steps);
   demand(voicings?.length === steps.length, 'voicings', 'one for each step', voicings);
   return spans.flatMap((span, index) =>
-    stepEvents(progression, span, voicings[index], `voicings[${index}]`)
+    stepEvents(progression, span, voicings[index], `voicings[${index}]`).filter(({ note }) =>
+      isWanted(note, voicings[index])
+    )
   );
+}
+
+/** Whether swing would move anything: some note must start or end on an off-beat. */
+export function canSwing({ style }, steps) {
+  const isArpeggio = style === 'up' || style === 'down';
+  return isArpeggio || steps.slice(0, -1).some((step) => !Number.isInteger(step.durationBeats));
 }

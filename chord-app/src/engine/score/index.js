@@ -1,4 +1,5 @@
-export { noteEvents, stepEvents } from './events.js';
+export { barPlaces, rebarredLengths } from './bars.js';
+export { canSwing, noteEvents, stepEvents } from './events.js';
 export { midiFileName } from './fileName.js';
 export { midiFile } from './midi.js';
 export { STYLES, barBeats } from './styles.js';

@@ -11,11 +11,11 @@ const TURNAROUND = stepsOf('Dm7 G7 Cmaj7 A7');
 
 function read(changes, steps = TURNAROUND, options = {}) {
   const { header, tracks } = parseMidi(midiFile(progressionOf(changes), steps, options));
-  const [conductor, piano] = tracks.map((messages) => {
+  const [conductor, piano, bass] = tracks.map((messages) => {
     let tick = 0;
     return messages.map((message) => ({ ...message, tick: (tick += message.deltaTime) }));
   });
-  return { header, conductor, piano, ons: piano.filter(({ type }) => type === 'noteOn') };
+  return { header, conductor, piano, bass, ons: piano.filter(({ type }) => type === 'noteOn') };
 }
 
 const notesAt = (ons, tick) => ons.filter((on) => on.tick === tick).map((on) => on.noteNumber);
@@ -28,11 +28,52 @@ test('four bars at 100 BPM make a type 1 file with the shown voicings, each on o
   expect(conductor).toMatchObject([
     { type: 'setTempo', microsecondsPerBeat: 600000 },
     { type: 'timeSignature', numerator: 4, denominator: 4 },
+    ...['Dm7', 'G7', 'Cmaj7', 'A7'].map((text, bar) => ({
+      type: 'marker',
+      text,
+      tick: bar * 1920,
+    })),
     { type: 'endOfTrack' },
   ]);
   expect([0, 1920, 3840, 5760].map((tick) => notesAt(ons, tick))).toEqual(voicings);
   expect(ons).toHaveLength(voicings.flat().length);
   expect(ons.every(({ channel, velocity }) => channel === 0 && velocity === 90)).toBe(true);
+});
+
+const textsOf = (messages, type) =>
+  messages
+    .filter((each) => each.type === type)
+    .map(({ text }) => Buffer.from(text, 'latin1').toString());
+
+test('the name and the symbols are UTF-8, with the inversion that was chosen', () => {
+  const name = '枯葉 🎹'.repeat(15);
+  const steps = [...stepsOf('Bb Eb F#m7b5'), { chord: null, durationBeats: 4 }];
+  const voicings = [[58, 62, 65], [58, 63, 67], [54, 57, 60, 64], []];
+  const { conductor } = read({ name }, steps, { voicings });
+  expect(textsOf(conductor, 'trackName')).toEqual([name]);
+  expect(textsOf(conductor, 'marker')).toEqual(['B♭', 'E♭/B♭', 'F♯m7♭5', 'N.C.']);
+});
+
+test.each(STYLES)('in %s, the bass can have its own track and channel', (style) => {
+  const struck = (messages) => messages.filter(({ type }) => type === 'noteOn');
+  const keyOf = ({ tick, noteNumber }) => `${tick} ${noteNumber}`;
+  const { header, ons, bass } = read({ style, bassTrack: true });
+  const basses = leadVoices(TURNAROUND).map((notes) => notes[0]);
+  const isBass = ({ tick, noteNumber }) => noteNumber === basses[Math.floor(tick / 1920)];
+
+  expect(header.numTracks).toBe(3);
+  expect(struck(bass).map(keyOf)).toEqual(read({ style }).ons.filter(isBass).map(keyOf));
+  expect(ons.map(keyOf)).toEqual(
+    read({ style })
+      .ons.filter((on) => !isBass(on))
+      .map(keyOf)
+  );
+  expect(struck(bass).map(({ channel }) => channel)).not.toContain(0);
+});
+
+test('with no bass there is no bass track', () => {
+  const voicing = { family: 'rootless', bass: false };
+  expect(read({ voicing, bassTrack: true })).toEqual(read({ voicing }));
 });
 
 test('the time signature has all four data bytes', () => {
