@@ -21,6 +21,9 @@ export const COLORS = {
   gold: '#ffd700',
   goldRule: 'rgba(255, 215, 0, 0.3)',
   amber: '#fbbf24',
+  // Behind the voice lines of the chosen step, and of the one that sounds.
+  chosenWash: 'rgba(187, 134, 252, 0.14)',
+  soundingWash: 'rgba(3, 218, 198, 0.16)',
 };
 
 export const PIANO_COLORS = {

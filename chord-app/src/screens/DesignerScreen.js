@@ -1,96 +1,100 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Button from '../components/Button';
-import ChartField from '../components/designer/ChartField';
+import DesignerControls from '../components/designer/DesignerControls';
 import DesignerPage from '../components/designer/DesignerPage';
-import GrooveControls from '../components/designer/GrooveControls';
-import KeyControl from '../components/designer/KeyControl';
-import PlayheadKeyboard from '../components/designer/PlayheadKeyboard';
-import PresetChips from '../components/designer/PresetChips';
-import { TIMELINE_HEIGHT } from '../components/designer/StepCard';
+import { roomAboveSheet } from '../components/designer/sheetRoom';
 import StepSheet from '../components/designer/StepSheet';
-import StepStrip from '../components/designer/StepStrip';
-import TransportBar from '../components/designer/TransportBar';
-import VoicingControl from '../components/designer/VoicingControl';
-import EmptyState from '../components/EmptyState';
+import Timeline from '../components/designer/Timeline';
+import { CARD_HEIGHT, OVERVIEW_HEIGHT, WANTED_HEIGHT } from '../components/designer/timelineLayout';
 import ReadOnlyBanner from '../components/progressions/ReadOnlyBanner';
-import ReadingColumn from '../components/ReadingColumn';
-import { COLORS, SPACE } from '../constants/tokens';
+import { chooseStep, useChosenStep } from '../stores/chosenStep';
 import { passGate, useLocks } from '../stores/gate';
 import { stopSound } from '../stores/playbackStore';
-import { changeProgression, choosePreset } from '../stores/progressionsStore';
-import { useProgression } from '../stores/voicedSteps';
+import { shieldTap } from '../stores/tapShield';
+import { useProgression, useStep } from '../stores/voicedSteps';
+import { useScreenShape } from '../utils/useScreenShape';
+
+/** The sheet of the chosen step. Deleting the step closes it for good, so Undo does not reopen it. */
+function ChosenSheet({ id, onClose, ...props }) {
+  const stepId = useChosenStep();
+  const exists = useStep(id, stepId, () => true);
+  useEffect(() => {
+    if (!exists) onClose();
+  }, [exists, onClose]);
+  return (
+    exists && (
+      <StepSheet id={id} stepId={stepId} onSelect={chooseStep} onClose={onClose} {...props} />
+    )
+  );
+}
 
 export default function DesignerScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { id } = route.params;
   const locked = useLocks()('editProgressions');
-  const [stepId, setStepId] = useState(null);
+  const { height, tall } = useScreenShape();
+  const insets = useSafeAreaInsets();
+  // What is unfolded: 'typing', 'voicing', 'rhythm' or nothing.
+  const [tool, setTool] = useState(null);
   const [editing, setEditing] = useState(false);
   const progression = useProgression(id, ({ progression: { updatedAt, ...fields } }) => fields);
   const empty = useProgression(id, ({ steps }) => steps.length === 0);
-  const stepExists = useProgression(id, ({ steps }) => steps.some((step) => step.id === stepId));
   useEffect(() => navigation.addListener('beforeRemove', () => stopSound()), [navigation]);
+  useEffect(() => () => chooseStep(null), [id]);
   // Another browser window may delete the progression.
   const gone = !progression;
   useEffect(() => {
     if (gone) navigation.popToTop();
   }, [gone, navigation]);
-  // A step that is deleted closes its sheet for good, so Undo does not bring the sheet back.
-  if (editing && !stepExists) setEditing(false);
+  const openStep = useCallback((stepId) => {
+    chooseStep(stepId);
+    setEditing(true);
+  }, []);
   if (gone) return null;
 
-  const change = (changes) => changeProgression(id, changes);
-  const openStep = (opened) => {
-    setStepId(opened);
-    setEditing(true);
+  const unfold = (name) => {
+    shieldTap();
+    setTool(name);
+  };
+  const type = (typing) => {
+    setEditing(false);
+    setTool(typing ? 'typing' : null);
   };
   const insert = () =>
     passGate('editProgressions') && navigation.navigate('InsertChord', { insertInto: id });
 
+  const above = Math.min(WANTED_HEIGHT, roomAboveSheet(height, insets));
+  const hasPanel = tool === 'voicing' || tool === 'rhythm';
+  let room = hasPanel && !tall ? styles.cardsOnly : styles.fill;
+  if (editing) room = above > 0 ? { height: above } : styles.cardsOnly;
   return (
     <GestureHandlerRootView style={styles.fill}>
       <DesignerPage progression={progression} empty={empty} onBack={navigation.goBack}>
         {locked && !editing && <ReadOnlyBanner />}
-        <View style={styles.timeline}>
-          {empty ? (
-            <EmptyState message={t('designer.addFirst')} hint={t('designer.addHint')} />
-          ) : (
-            <StepStrip id={id} selectedId={editing ? stepId : null} onOpen={openStep} />
-          )}
-          <Button
-            iconOnly
-            kind="primary"
-            icon={Plus}
-            label={t('designer.addChord')}
+        <Timeline
+          id={id}
+          locked={locked}
+          typing={tool === 'typing' && !editing}
+          editing={editing}
+          onTyping={type}
+          onInsert={insert}
+          onOpen={openStep}
+          style={[styles.timeline, room]}
+        />
+        {!editing && (
+          <DesignerControls
+            progression={progression}
+            empty={empty}
             locked={locked}
-            onPress={insert}
+            tool={tool}
+            onTool={unfold}
           />
-        </View>
-        {/* The sheet covers these, so they get out of the way of screen readers too. */}
-        <View style={editing ? styles.covered : styles.fill}>
-          <PresetChips
-            voicing={progression.voicing}
-            locked={locked}
-            onSelect={(preset) => choosePreset(id, preset)}
-            style={styles.presets}
-          />
-          <ReadingColumn>
-            <ChartField progressionId={id} locked={locked} />
-            <KeyControl id={id} locked={locked} />
-            <VoicingControl voicing={progression.voicing} locked={locked} onChange={change} />
-            <GrooveControls progression={progression} locked={locked} onChange={change} />
-          </ReadingColumn>
-          {!editing && <PlayheadKeyboard id={id} restingId={stepId} />}
-          <TransportBar progression={progression} empty={empty} locked={locked} onChange={change} />
-        </View>
+        )}
       </DesignerPage>
       {editing && (
-        <StepSheet id={id} stepId={stepId} locked={locked} onClose={() => setEditing(false)} />
+        <ChosenSheet id={id} locked={locked} above={above} onClose={() => setEditing(false)} />
       )}
     </GestureHandlerRootView>
   );
@@ -98,15 +102,6 @@ export default function DesignerScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  presets: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  covered: { display: 'none' },
-  timeline: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    minHeight: TIMELINE_HEIGHT,
-    paddingRight: SPACE.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: COLORS.border,
-  },
+  timeline: { overflow: 'hidden' },
+  cardsOnly: { height: OVERVIEW_HEIGHT + CARD_HEIGHT },
 });

@@ -6,6 +6,7 @@ import { MAX_STEPS } from '../../constants/limits';
 import { SPACE } from '../../constants/tokens';
 import { MAX_CHART_LENGTH } from '../../engine';
 import { setChartDraft, useChartDraft } from '../../stores/chartDrafts';
+import { useProgressionsStore } from '../../stores/progressionsStore';
 import { addChart } from '../../stores/stepEdits';
 import { shieldTap } from '../../stores/tapShield';
 import { refusalText } from '../../utils/refusalText';
@@ -25,22 +26,28 @@ function problemText(t, { reason, text, cause }) {
   return t(`chart.${reason}`, { text: excerpt(text), max });
 }
 
-export default function ChartField({ progressionId, locked }) {
-  const { t } = useTranslation();
+export default function ChartField({ progressionId, locked, autoFocus, onAdded }) {
+  const { t, i18n } = useTranslation();
   const text = useChartDraft(progressionId);
-  const [problem, setProblem] = useState(null);
+  const record = useProgressionsStore(({ records }) => records[progressionId]);
+  const [refusal, setRefusal] = useState(null);
+  // An error lasts until the text, the progression or the language changes.
+  const isCurrent = refusal?.record === record && refusal?.language === i18n.language;
+  const problem = isCurrent && refusal.problem;
   const [preview, setPreview] = useState(null);
   const edit = (typed) => {
     setChartDraft(progressionId, typed);
-    setProblem(null);
+    setRefusal(null);
   };
   const add = (confirmed) => {
     shieldTap();
     const result = addChart(progressionId, text, { confirmed });
-    setProblem(result.problem);
+    setRefusal({ problem: result.problem, record, language: i18n.language });
     setPreview(result.preview);
-    if (result.added) edit('');
     if (result.added || result.preview) Keyboard.dismiss();
+    if (!result.added) return;
+    edit('');
+    onAdded();
   };
   const lines = Math.min(MAX_LINES, Math.max(text.split('\n').length, Math.ceil(text.length / 20)));
   return (
@@ -54,6 +61,7 @@ export default function ChartField({ progressionId, locked }) {
           placeholder="Dm7 G7 | Cmaj7"
           music
           multiline
+          autoFocus={autoFocus}
           invalid={problem}
           value={text}
           onChangeText={edit}
@@ -70,7 +78,7 @@ export default function ChartField({ progressionId, locked }) {
 }
 
 const styles = StyleSheet.create({
-  block: { gap: SPACE.xs },
+  block: { gap: SPACE.xs, padding: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   field: { flex: 1, paddingVertical: 10, lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
 });

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,27 +13,33 @@ import Stepper from '../Stepper';
 export default function KeyControl({ id, locked }) {
   const { t } = useTranslation();
   const steps = useProgression(id, (record) => record.steps);
-  const tonic = steps && tonicOf(steps);
+  const tonic = useMemo(() => steps && tonicOf(steps), [steps]);
   if (!tonic) return null;
   return (
-    <View style={styles.row}>
-      <AppText size="caption" color="muted">
-        {t('designer.key')}
-      </AppText>
-      <Stepper
-        label={t('designer.key')}
-        locked={locked}
-        onStep={(direction) => transposeProgression(id, direction)}
-      >
-        <AppText testID="key" aria-live="polite" music bold style={styles.value}>
+    <Stepper
+      label={t('designer.key')}
+      locked={locked}
+      onStep={(direction) => transposeProgression(id, direction)}
+    >
+      <View style={styles.value}>
+        <AppText size="caption" color="muted" maxFontSizeMultiplier={1.15}>
+          {t('designer.key')}
+        </AppText>
+        <AppText
+          testID="key"
+          aria-live="polite"
+          size="small"
+          music
+          bold
+          maxFontSizeMultiplier={1.15}
+        >
           {chordSymbol(tonic)}
         </AppText>
-      </Stepper>
-    </View>
+      </View>
+    </Stepper>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  value: { minWidth: SPACE.xxl, textAlign: 'center' },
+  value: { minWidth: SPACE.xxl, marginHorizontal: -SPACE.xs, alignItems: 'center' },
 });

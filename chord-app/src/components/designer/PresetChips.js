@@ -6,7 +6,7 @@ import ChipGroup from '../ChipGroup';
 const NAMES = Object.keys(PRESETS);
 
 /** The presets, of which none is chosen once the detailed options amount to something else. */
-export default function PresetChips({ voicing, locked, onSelect, style }) {
+export default function PresetChips({ voicing, locked, onSelect }) {
   const { t } = useTranslation();
   return (
     <ChipGroup
@@ -16,7 +16,6 @@ export default function PresetChips({ voicing, locked, onSelect, style }) {
       options={NAMES.map((value) => ({ value, label: t(`preset.${value}`), locked }))}
       selected={presetOf(voicing)}
       onSelect={onSelect}
-      style={style}
     />
   );
 }

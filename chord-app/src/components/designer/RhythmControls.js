@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { SWING_PERCENT, TEMPO_BPM } from '../../constants/limits';
-import { STYLES } from '../../engine';
+import { canSwing, STYLES } from '../../engine';
+import { useProgression } from '../../stores/voicedSteps';
 import ChipGroup from '../ChipGroup';
 import SliderRow from '../SliderRow';
 import SwitchRow from '../SwitchRow';
 
-export default function GrooveControls({ progression, locked, onChange }) {
-  const { style, tempo, swing, countIn } = progression;
+export default function RhythmControls({ progression, locked, onChange }) {
+  const { id, style, tempo, swing, countIn } = progression;
   const { t } = useTranslation();
+  const swings = useProgression(id, ({ steps }) => canSwing(progression, steps));
   return (
     <>
       <ChipGroup
@@ -31,6 +33,7 @@ export default function GrooveControls({ progression, locked, onChange }) {
         readout={t('common.percent', { value: swing })}
         range={SWING_PERCENT}
         value={swing}
+        whyDisabled={swings ? null : t('designer.noSwing')}
         locked={locked}
         onChange={(value) => onChange({ swing: value })}
       />

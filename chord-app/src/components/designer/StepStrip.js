@@ -1,104 +1,103 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { SPACE } from '../../constants/tokens';
-import FeedbackService from '../../services/FeedbackService';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { moveStep } from '../../stores/stepEdits';
-import { useProgression } from '../../stores/voicedSteps';
-import { useScreenShape } from '../../utils/useScreenShape';
-import { useStableCallback } from '../../utils/useStableCallback';
-import StepCard, { CELL_WIDTH } from './StepCard';
+import { TOUCH_TARGET } from '../../constants/tokens';
+import { useProgression, voicedSteps } from '../../stores/voicedSteps';
+import { rangeOf } from '../../utils/keyLayout';
+import PitchGrid from './PitchGrid';
+import StepCell from './StepCell';
+import { CARD_HEIGHT, GUTTER } from './timelineLayout';
+import { useCardDrag } from './useCardDrag';
+import { useFollow } from './useFollow';
 import { useScrollBlock } from './useScrollBlock';
 
-const cellLayout = (_, index) => ({ length: CELL_WIDTH, offset: CELL_WIDTH * index, index });
+// The scale grows by this many semitones at a time, so that most edits redraw only their own steps.
+const SCALE_STEP = 3;
+
 const asKey = (stepId) => stepId;
 
-/** The timeline: scroll it, long-press and drag a card, or swipe one up. It follows the playhead. */
-export default function StepStrip({ id, selectedId, onOpen }) {
+function scaleRange(record) {
+  const [low, high] = rangeOf(voicedSteps(record).map((each) => each.voicing));
+  return [Math.floor(low / SCALE_STEP) * SCALE_STEP, Math.ceil(high / SCALE_STEP) * SCALE_STEP];
+}
+
+/** The cards over their voice lines: scroll them, long-press and drag a card, or swipe one up. */
+function StepStrip({ id, cellWidth, viewWidth, scrollX, editing, onOpen }) {
   const stepIds = useProgression(id, ({ steps }) => steps.map((step) => step.id));
-  const { width } = useScreenShape();
+  const [low, high] = useProgression(id, scaleRange);
+  const [height, setHeight] = useState(0);
+  const scale = useMemo(
+    () => (height >= TOUCH_TARGET ? { low, high, height } : null),
+    [low, high, height]
+  );
   const box = useRef(null);
   const list = useRef(null);
-  const listPan = useMemo(() => Gesture.Pan(), []);
-  const lifted = useSharedValue(false);
-  const lift = useCallback(() => {
-    'worklet';
-    lifted.set(true);
-  }, [lifted]);
+  const cellsInView = Math.ceil(viewWidth / cellWidth);
+  const { lifted, ...drag } = useCardDrag(id, cellsInView);
   useScrollBlock(box, lifted);
-
-  const showStep = useStableCallback((stepId) => {
-    const index = stepIds.indexOf(stepId);
-    const offset = Math.max(0, (index + 1) * CELL_WIDTH - width / 2);
-    if (index >= 0) list.current?.scrollToOffset({ offset, animated: false });
+  const { touches, showAdded } = useFollow({
+    list,
+    stepIds,
+    cellWidth,
+    viewWidth,
+    scrollX,
+    editing,
   });
-  const selectedIndex = stepIds.indexOf(selectedId);
-  useEffect(() => showStep(selectedId), [showStep, selectedId, selectedIndex]);
-  // Following the playhead must not pull the timeline from under a finger or an open editor.
-  const held = useRef(false);
-  useEffect(
-    () =>
-      usePlaybackStore.subscribe(({ stepId }, before) => {
-        if (stepId !== before.stepId && !held.current && !selectedId) showStep(stepId);
-      }),
-    [showStep, selectedId]
-  );
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
 
-  // Chords added at the end come into view.
-  const known = useRef(stepIds);
-  const showAdded = () => {
-    const before = known.current;
-    known.current = stepIds;
-    if (stepIds[before.length - 1] === before.at(-1)) showStep(stepIds[before.length]);
-  };
-
-  const drop = ({ from, to }) => moveStep(id, from, to) && FeedbackService.tap();
-  const renderCard = ({ item }) => (
-    <StepCard
-      progressionId={id}
-      id={item}
-      selected={item === selectedId}
-      listPan={listPan}
-      lifted={lifted}
-      onOpen={onOpen}
-    />
+  const cellLayout = useCallback(
+    (_, index) => ({ length: cellWidth, offset: cellWidth * index, index }),
+    [cellWidth]
   );
-  const hold = () => (held.current = true);
-  const release = () => (held.current = false);
+  const renderCell = useCallback(
+    ({ item }) => (
+      <StepCell
+        progressionId={id}
+        id={item}
+        width={cellWidth}
+        scale={scale}
+        listPan={drag.panGesture}
+        lifted={lifted}
+        onOpen={onOpen}
+      />
+    ),
+    [cellWidth, drag.panGesture, id, lifted, onOpen, scale]
+  );
 
   return (
     <View
       ref={box}
-      onTouchStart={hold}
-      onTouchEnd={release}
-      onTouchCancel={release}
+      testID="strip"
+      {...touches}
+      onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height) - CARD_HEIGHT)}
       style={styles.strip}
     >
+      {scale && <PitchGrid scale={scale} />}
       <ReorderableList
         ref={list}
         testID="timeline"
         horizontal
+        strictMode
+        showsHorizontalScrollIndicator={false}
         data={stepIds}
         keyExtractor={asKey}
-        renderItem={renderCard}
+        renderItem={renderCell}
         getItemLayout={cellLayout}
-        initialNumToRender={Math.ceil(width / CELL_WIDTH)}
-        windowSize={3}
-        panGesture={listPan}
-        onDragStart={lift}
-        onReorder={drop}
+        initialNumToRender={cellsInView}
+        {...drag}
+        onScroll={onScroll}
         onContentSizeChange={showAdded}
-        contentContainerStyle={styles.cards}
+        style={styles.list}
       />
     </View>
   );
 }
 
+export default memo(StepStrip);
+
 const styles = StyleSheet.create({
-  strip: { flex: 1 },
-  cards: { paddingRight: SPACE.sm },
+  strip: { flex: 1, minHeight: CARD_HEIGHT },
+  list: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, right: 0 },
 });

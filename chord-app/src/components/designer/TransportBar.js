@@ -7,15 +7,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACE } from '../../constants/tokens';
 import { playProgression, stopSound, usePlaybackStore } from '../../stores/playbackStore';
-import AppText from '../AppText';
 import Button from '../Button';
 import BeatDots from './BeatDots';
+import PlayFromButton from './PlayFromButton';
 import UndoButtons from './UndoButtons';
 
 const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome };
 
 export default function TransportBar({ progression, empty, locked, onChange }) {
-  const { id, tempo, beatsPerBar } = progression;
+  const { id, beatsPerBar } = progression;
   const { t } = useTranslation();
   const playing = usePlaybackStore((state) => state.playingId === id);
   return (
@@ -30,10 +30,7 @@ export default function TransportBar({ progression, empty, locked, onChange }) {
         style={styles.play}
       />
       <View style={styles.readout}>
-        <AppText size="small" color="teal" bold>
-          {t('designer.bpm', { tempo })}
-        </AppText>
-        <BeatDots count={beatsPerBar} />
+        {playing ? <BeatDots count={beatsPerBar} /> : <PlayFromButton id={id} />}
       </View>
       <UndoButtons id={id} locked={locked} />
       {Object.entries(TOGGLE_ICONS).map(([field, icon]) => (
@@ -59,9 +56,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.xs,
     backgroundColor: COLORS.strip,
   },
   play: { width: SPACE.xxl, height: SPACE.xxl },
-  readout: { flex: 1, gap: SPACE.xs },
+  readout: { flex: 1, alignItems: 'flex-start' },
 });

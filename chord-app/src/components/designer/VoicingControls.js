@@ -1,26 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { colourOf, COLOURS, FAMILIES, inFamily, LEADINGS, VOICING_CHOICES } from '../../engine';
-import { DOT, signed } from '../../utils/voicingText';
+import { signed } from '../../utils/voicingText';
 import ChipGroup from '../ChipGroup';
 import FamilyChips from '../chord/FamilyChips';
-import Disclosure from '../Disclosure';
 import SwitchRow from '../SwitchRow';
 
 /** A progression's Voicing setting in detail: all that a preset sets at once. */
-export default function VoicingControl({ voicing, locked, onChange }) {
+export default function VoicingControls({ progression, locked, onChange }) {
   const { t } = useTranslation();
+  const { voicing } = progression;
   const { family, leading, autoInversions, register, bass } = voicing;
   const colour = colourOf(voicing);
   const change = (changes) => onChange({ voicing: { ...voicing, ...changes } });
-  const summary = [
-    t(`family.${family}`),
-    t(`leading.${leading}`),
-    colour !== 'plain' && t(`colour.${colour}`),
-    register !== 0 && `${t('voicing.register')} ${signed(register)}`,
-    !bass && t('voicing.noBass'),
-    bass && autoInversions && t('voicing.autoInversions'),
-  ];
   const chips = (field, values, labelOf, selected) => (
     <ChipGroup
       label={t(`voicing.${field}`)}
@@ -39,7 +31,7 @@ export default function VoicingControl({ voicing, locked, onChange }) {
     />
   );
   return (
-    <Disclosure label={t('voicing.label')} summary={summary.filter(Boolean).join(DOT)}>
+    <>
       <FamilyChips
         families={FAMILIES}
         selected={family}
@@ -50,6 +42,14 @@ export default function VoicingControl({ voicing, locked, onChange }) {
       {chips('register', VOICING_CHOICES.register, signed, register)}
       {toggle('bass')}
       {bass && toggle('autoInversions')}
-    </Disclosure>
+      {bass && (
+        <SwitchRow
+          label={t('designer.bassTrack')}
+          value={progression.bassTrack}
+          locked={locked}
+          onChange={(bassTrack) => onChange({ bassTrack })}
+        />
+      )}
+    </>
   );
 }

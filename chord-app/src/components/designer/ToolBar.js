@@ -1,0 +1,77 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
+import { useScreenShape } from '../../utils/useScreenShape';
+import AppText from '../AppText';
+import Tappable from '../Tappable';
+import KeyControl from './KeyControl';
+
+// A narrower screen needs all of a button for its words.
+const WIDTH_FOR_CHEVRONS = 380;
+
+/** The key, and the buttons that unfold the Voicing and Rhythm panels. Each says what is chosen. */
+export default function ToolBar({ progression, locked, open, onOpen }) {
+  const { t } = useTranslation();
+  const { width } = useScreenShape();
+  const { id, voicing, tempo } = progression;
+  const tool = (name, label, summary) => {
+    const isOpen = open === name;
+    const Chevron = isOpen ? ChevronDown : ChevronUp;
+    return (
+      <Tappable
+        aria-label={label}
+        accessibilityHint={summary}
+        aria-expanded={isOpen}
+        onPress={() => onOpen(isOpen ? null : name)}
+        style={[styles.tool, isOpen && styles.open]}
+      >
+        <View style={styles.words}>
+          <AppText
+            size="caption"
+            color="lilac"
+            bold
+            maxFontSizeMultiplier={1.15}
+            style={styles.centred}
+          >
+            {label}
+          </AppText>
+          <AppText
+            size="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.15}
+            style={styles.centred}
+          >
+            {summary}
+          </AppText>
+        </View>
+        {width >= WIDTH_FOR_CHEVRONS && <Chevron size={16} color={COLORS.lilac} />}
+      </Tappable>
+    );
+  };
+  return (
+    <View style={styles.bar}>
+      <KeyControl id={id} locked={locked} />
+      {tool('voicing', t('voicing.label'), t(`family.${voicing.family}`))}
+      {tool('rhythm', t('designer.rhythm'), t('designer.bpm', { tempo }))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  tool: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+  },
+  open: { borderColor: COLORS.lilac, backgroundColor: COLORS.panel },
+  words: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});

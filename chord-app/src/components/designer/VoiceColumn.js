@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { COLORS } from '../../constants/tokens';
+import { chooseStep, useIsChosen } from '../../stores/chosenStep';
+import { useLocks } from '../../stores/gate';
+import { auditionStep, usePlaybackStore } from '../../stores/playbackStore';
+import { useStep, voicedSteps } from '../../stores/voicedSteps';
+import { voiceLinesText } from '../../utils/voiceLinesText';
+import Tappable from '../Tappable';
+import VoiceLines from './VoiceLines';
+
+const NO_NOTES = [];
+
+const notesOf = ({ step, voiced, index, bar }, record) => ({
+  bar,
+  chord: voiced.chord,
+  voicing: voiced.voicing,
+  pinned: voiced.pinned,
+  melody: voiced.missedTopNote ? null : step.topNote,
+  before: voicedSteps(record)[index - 1]?.voicing?.notes ?? NO_NOTES,
+});
+
+/** A step's share of the voice lines. A tap chooses the step and sounds it. */
+function VoiceColumn({ progressionId, id, scale, width }) {
+  const { t } = useTranslation();
+  const showHands = !useLocks()('handsAndDegrees');
+  const playing = usePlaybackStore((state) => state.stepId === id);
+  const chosen = useIsChosen(id);
+  const notes = useStep(progressionId, id, notesOf);
+  if (!notes) return null;
+  const hear = () => {
+    chooseStep(id);
+    auditionStep(progressionId, id);
+  };
+  return (
+    <Tappable
+      testID="voices"
+      aria-label={voiceLinesText(t, { ...notes, showHands })}
+      onPress={hear}
+      style={[{ height: scale.height }, chosen && styles.chosen, playing && styles.playing]}
+    >
+      {notes.voicing && <VoiceLines {...notes} scale={scale} width={width} showHands={showHands} />}
+    </Tappable>
+  );
+}
+
+export default memo(VoiceColumn);
+
+const styles = StyleSheet.create({
+  chosen: { backgroundColor: COLORS.chosenWash },
+  playing: { backgroundColor: COLORS.soundingWash },
+});

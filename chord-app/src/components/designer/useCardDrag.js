@@ -1,0 +1,44 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import FeedbackService from '../../services/FeedbackService';
+import { moveStep } from '../../stores/stepEdits';
+
+// In views: the one that shows, and half of one on each side.
+const WINDOW = 2;
+
+/** The list's props for dragging a card, and `lifted`, which is true during a drag. */
+export function useCardDrag(id, cellsInView) {
+  const panGesture = useMemo(() => Gesture.Pan(), []);
+  const lifted = useSharedValue(false);
+  const origin = useSharedValue(0);
+  // A dragged card is drawn by the cell that it left, so the list must draw that far back.
+  const [viewsDragged, setViewsDragged] = useState(0);
+
+  const onDragStart = useCallback(
+    ({ index }) => {
+      'worklet';
+      lifted.set(true);
+      origin.set(index);
+    },
+    [lifted, origin]
+  );
+  const onIndexChange = useCallback(
+    ({ index }) => {
+      'worklet';
+      scheduleOnRN(setViewsDragged, Math.ceil(Math.abs(index - origin.get()) / cellsInView));
+    },
+    [cellsInView, origin]
+  );
+  const onReorder = useCallback(
+    ({ from, to }) => {
+      setViewsDragged(0);
+      if (moveStep(id, from, to)) FeedbackService.tap();
+    },
+    [id]
+  );
+  const windowSize = WINDOW + 2 * viewsDragged;
+  return { lifted, panGesture, windowSize, onDragStart, onIndexChange, onReorder };
+}
