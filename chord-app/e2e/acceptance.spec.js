@@ -114,10 +114,11 @@ test('9. Loop playback', async ({ app, page }) => {
   await recordAudio(page);
   await app.open({ pro: true, songs: [{ chart: '', tempo: 120 }] });
   await app.openSong();
+  await app.unfold('Rhythm');
   await app.choice('Waltz').tap();
   await app.toggle('Loop').tap();
   await app.typeChart('C F');
-  await expect(app.cards).toHaveText(['C3 beats', 'F3 beats']);
+  await expect(app.cards).toHaveText([/C3 beats$/, /F3 beats$/]);
   await clearRecording(page);
   await app.button('Play progression').tap();
 
@@ -155,6 +156,8 @@ test('10. MIDI export', async ({ app }) => {
   expect(readMidi(bytes)).toEqual({
     format: 1,
     ticksPerBeat: 480,
+    name: 'F#: "ii/V"',
+    markers: ['Dm7', 'G7', 'Cmaj7', 'A7(♭9)'],
     tempo: 100,
     beatsPerBar: 4,
     endTicks: [7680, 7680],

@@ -83,10 +83,13 @@ test('a producer types, smooths, pins, loops, edits and exports a song', async (
   await app.button('Done').tap();
 
   await app.toggle('Loop').tap();
+  await app.unfold('Rhythm');
+  await app.choice('Up').tap();
   const swing = page.getByRole('slider', { name: 'Swing' });
   await swing.tap();
   const swingPercent = Number(await swing.getAttribute('aria-valuenow'));
   expect(swingPercent).toBeGreaterThan(25);
+  await app.choice('Block').tap();
   await app.button('Play progression').tap();
   await app.editCard(2);
   await app.tone('9').tap();

@@ -70,7 +70,7 @@ test('with storage full, the list is true and waiting work saves into freed room
   await expect(app.page.getByText(/not saved/i)).toHaveCount(0);
   await app.restart();
   await app.tab('Progressions');
-  await expect(listed(app)).toHaveText([/Song 3/, /Song 1/]);
+  await expect(listed(app)).toHaveText([/Song 1 2/, /Song 1/]);
 });
 
 test('a copy of "Route 66" is "Route 66 2", scrolled into view', async ({ app }) => {
@@ -87,6 +87,7 @@ test('Undo takes back each edit, with a slider drag as one', async ({ app }) => 
   await app.openSong();
   const [undo, redo] = [app.button('Undo last edit'), app.button('Redo')];
   await app.typeChart('A7');
+  await app.unfold('Rhythm');
   const tempo = app.page.getByRole('slider', { name: 'Tempo' });
   await tempo.scrollIntoViewIfNeeded();
   await touchDrag(tempo, { dx: 80 });

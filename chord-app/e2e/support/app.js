@@ -36,6 +36,7 @@ export function driveApp(page, language = 'en') {
     notes: byId('notes'),
     rows: byId('voicing'),
     cards: byId(/^card(-playing)?$/),
+    voices: byId('voices'),
     cardSymbols: byId('card-symbol'),
 
     /** Makes an install that has Pro, `settings`, `songs` or raw `storage`. */
@@ -68,7 +69,10 @@ export function driveApp(page, language = 'en') {
     },
 
     async typeChart(chart) {
-      await app.field(words.chart.label).fill(chart);
+      const field = app.field(words.chart.label);
+      await field.or(app.button(words.chart.label)).first().waitFor();
+      if (!(await field.isVisible())) await app.button(words.chart.label).tap();
+      await field.fill(chart);
       await app.button(words.common.add).tap();
     },
 

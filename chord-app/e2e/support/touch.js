@@ -10,8 +10,11 @@ async function touchscreenOf(page) {
   };
 }
 
-/** Drags from the middle of an element with a real touch. Over 300 `holdMs` is a long press. */
-export async function touchDrag(locator, { dx = 0, dy = 0, holdMs = 0 }) {
+/**
+ * Drags from the middle of an element with a real touch. Over 300 `holdMs` is a long press. The
+ * finger stays down until `beforeLifting()` is done.
+ */
+export async function touchDrag(locator, { dx = 0, dy = 0, holdMs = 0, beforeLifting }) {
   const page = locator.page();
   const box = await locator.boundingBox();
   const at = (share) => [
@@ -25,6 +28,7 @@ export async function touchDrag(locator, { dx = 0, dy = 0, holdMs = 0 }) {
     // Gaps over 40 ms read as no velocity.
     await sleep(12);
   }
+  await beforeLifting?.();
   await send('touchEnd', []);
   await detach();
 }

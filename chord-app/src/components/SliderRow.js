@@ -41,6 +41,8 @@ export default function SliderRow({ label, readout, range, value, locked, whyDis
         <Stepper
           label={label}
           locked={locked}
+          canDecrease={value > min}
+          canIncrease={value < max}
           onStep={(direction) => change(value + direction * step)}
         >
           <View style={styles.track}>

@@ -1,4 +1,4 @@
-export { DURATION_BEATS, SWING_PERCENT, TEMPO_BPM } from '../engine/limits';
+export { DURATION_BEATS, SWING_PERCENT, TEMPO_BPM } from '../engine';
 
 export const MAX_STEPS = 512;
 export const MAX_NAME_LENGTH = 60;

@@ -9,8 +9,18 @@ import { fakeAudio } from '../../testing/fakes/expoAudio';
 import { fakeShareSheet } from '../../testing/fakes/expoSharing';
 import { SAVED_SONGS } from '../../testing/fixtures';
 import { launchApp, litKeys, press, settle, textOf, type } from '../../testing/launchApp';
+import i18n from '../locales/i18n';
 
-const G7_CARD = 'G7, 4 beats, moves 10 semitones';
+const G7_CARD = 'G7, 4 beats, bar 2, moves 10 semitones';
+
+const chartField = () => screen.getByPlaceholderText('Dm7 G7 | Cmaj7');
+const storedLengths = async () =>
+  JSON.parse(await AsyncStorage.getItem('steps:cadence')).steps.map((step) => step.durationBeats);
+
+async function typeChart(chart) {
+  await press('Type chords');
+  fireEvent.changeText(chartField(), chart);
+}
 
 beforeEach(async () => {
   await launchApp({ pro: true, storage: SAVED_SONGS });
@@ -19,29 +29,28 @@ beforeEach(async () => {
 
 test('adds chords from the Builder and from typed text', async () => {
   await press('Add chord', 'A', 'min', 'Add to progression');
-  await type('Type chords', 'f g7 | %');
+  await typeChart('f g7 | %');
   await press('Add');
-  const { steps } = JSON.parse(await AsyncStorage.getItem('steps:cadence'));
   expect(textOf('card-symbol').slice(0, 6)).toEqual(['Dm7', 'G7', 'Cmaj7', 'Am', 'F', 'G7']);
-  expect(steps.map((step) => step.durationBeats)).toEqual([4, 4, 4, 4, 2, 2, 2, 2]);
+  expect(await storedLengths()).toEqual([4, 4, 4, 4, 2, 2, 2, 2]);
 });
 
 test('a pasted sheet shows what it will add, and Cancel keeps the text', async () => {
-  await type('Type chords', '[Verse]\nH7 C9b9 e\nHello there');
+  await typeChart('[Verse]\nH7 C9b9 e\nHello there');
   await press('Add');
   expect(screen.getByTestId('preview')).toHaveTextContent(
     /^Not readLine 2: “C9b9” cannot have both 9 and ♭9.Read in German.*B7\s\| Em.*Hello there$/
   );
   await press('Cancel');
   expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'Cmaj7']);
-  expect(screen.getByLabelText('Type chords')).toHaveDisplayValue(/Hello there/);
+  expect(chartField()).toHaveDisplayValue(/Hello there/);
 });
 
 test('a rest has a card, and a sheet with only its length and place', async () => {
-  await type('Type chords', 'N.C.');
-  await press('Add', 'Rest, 4 beats', 'Increase: Length in beats', 'Move earlier');
+  await typeChart('N.C.');
+  await press('Add', 'Rest, 4 beats, bar 4', 'Increase: Length in beats', 'Move earlier');
   expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'N.C.', 'Cmaj7']);
-  expect(screen.getByLabelText('Rest, 4.5 beats')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rest, 4.5 beats, bar 3')).toBeOnTheScreen();
   expect(screen.queryByText('Quality')).toBeNull();
 });
 
@@ -104,10 +113,45 @@ test('export opens the share sheet, and says so if it cannot', async () => {
 
 test('a failed write is shown, keeps the edit on screen, and can be tried again', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-  await press('Waltz');
+  await press('Rhythm', 'Waltz');
   expect(screen.getByText(/not saved/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Waltz' })).toBeChecked();
   await press('Try again');
   expect(screen.queryByText(/not saved/)).toBeNull();
   expect(JSON.parse(await AsyncStorage.getItem('steps:cadence')).progression.style).toBe('waltz');
+});
+
+test('trying Waltz loses no off-beat', async () => {
+  await typeChart('C / / F / / / / |');
+  await press('Add');
+  expect(await storedLengths()).toEqual([4, 4, 4, 1.5, 2.5]);
+  await press('Rhythm', 'Waltz');
+  expect(await storedLengths()).toEqual([3, 3, 3, 1, 2]);
+  await press('Block');
+  expect(await storedLengths()).toEqual([4, 4, 4, 1.5, 2.5]);
+});
+
+test('five bars of a waltz on one chord become two steps in 4/4', async () => {
+  await press('Rhythm', 'Waltz');
+  await typeChart('C | / | / | / | / |');
+  await press('Add', 'Rhythm', 'Block');
+  expect(await storedLengths()).toEqual([4, 4, 4, 16, 4]);
+});
+
+test('a typing error goes with the next edit, and with a change of language', async () => {
+  const error = () => screen.queryByText(/C9b9”|„C9b9/);
+  await typeChart('C9b9');
+  for (const change of [() => press('Loop'), () => act(() => i18n.changeLanguage('de'))]) {
+    await press('Add');
+    expect(error()).toBeOnTheScreen();
+    await change();
+    expect(error()).toBeNull();
+  }
+});
+
+test('a screen reader steps through the overview', async () => {
+  const overview = screen.getByTestId('overview');
+  fireEvent(overview, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(overview).toHaveAccessibilityValue({ text: 'Bar 2' });
+  expect(litKeys()).toEqual([55, 62, 65, 67, 71]);
 });

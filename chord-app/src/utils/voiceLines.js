@@ -1,16 +1,19 @@
 // The geometry of the voice lines, in points. A scale is `{ low, high, height }`: the notes that it
 // must hold, and the room for them.
 
-export const HEAD = { width: 23, height: 15 };
+// The heads of notes, each for scales of at least so many points a semitone. The last has no name.
+const HEADS = [
+  { from: 5, width: 23, height: 15, fontSize: 11 },
+  { from: 1.9, width: 19, height: 11, fontSize: 9 },
+  { from: -Infinity, width: 6, height: 4 },
+];
 const MAX_POINTS_PER_SEMITONE = 12;
-// With less, the names of neighbouring notes would cover each other.
-const MIN_POINTS_FOR_NAMES = 2.5;
 const MARGIN = 12;
 
 const pointsPerSemitone = ({ low, high, height }) =>
   Math.min(MAX_POINTS_PER_SEMITONE, (height - 2 * MARGIN) / Math.max(1, high - low));
 
-export const hasRoomForNames = (scale) => pointsPerSemitone(scale) >= MIN_POINTS_FOR_NAMES;
+export const headSize = (scale) => HEADS.find(({ from }) => pointsPerSemitone(scale) >= from);
 
 export const heightOf = (note, scale) =>
   Math.round(scale.height / 2 - (note - (scale.low + scale.high) / 2) * pointsPerSemitone(scale));
@@ -39,12 +42,13 @@ export function voicePairs(from, to) {
  * stand side by side, as seconds do on a stave.
  */
 export function noteHeads(notes, scale) {
+  const head = headSize(scale);
   const ys = notes.map((note) => heightOf(note, scale));
-  const touches = (index) => ys[index] - ys[index + 1] < HEAD.height;
+  const touches = (index) => ys[index] - ys[index + 1] < head.height;
   let side = 0;
   return notes.map((note, index) => {
     side = touches(index - 1) ? -side : touches(index) ? -1 : 0;
-    return { note, x: (side * (HEAD.width + 1)) / 2, y: ys[index] };
+    return { note, x: (side * (head.width + 1)) / 2, y: ys[index] };
   });
 }
 

@@ -9,13 +9,13 @@ import AppText from '../AppText';
 import Tappable from '../Tappable';
 import KeyControl from './KeyControl';
 
-// A narrower screen needs all of a button for its words.
-const WIDTH_FOR_CHEVRONS = 380;
+// A narrower screen has room only for the buttons' names.
+const ROOMY_WIDTH = 380;
 
 /** The key, and the buttons that unfold the Voicing and Rhythm panels. Each says what is chosen. */
 export default function ToolBar({ progression, locked, open, onOpen }) {
   const { t } = useTranslation();
-  const { width } = useScreenShape();
+  const roomy = useScreenShape().width >= ROOMY_WIDTH;
   const { id, voicing, tempo } = progression;
   const tool = (name, label, summary) => {
     const isOpen = open === name;
@@ -38,16 +38,18 @@ export default function ToolBar({ progression, locked, open, onOpen }) {
           >
             {label}
           </AppText>
-          <AppText
-            size="caption"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.15}
-            style={styles.centred}
-          >
-            {summary}
-          </AppText>
+          {roomy && (
+            <AppText
+              size="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.15}
+              style={styles.centred}
+            >
+              {summary}
+            </AppText>
+          )}
         </View>
-        {width >= WIDTH_FOR_CHEVRONS && <Chevron size={16} color={COLORS.lilac} />}
+        {roomy && <Chevron size={16} color={COLORS.lilac} />}
       </Tappable>
     );
   };

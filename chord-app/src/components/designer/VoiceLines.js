@@ -4,58 +4,53 @@ import Svg, { Path, Text } from 'react-native-svg';
 
 import { COLORS, FONTS, HAND_COLORS } from '../../constants/tokens';
 import { shortName } from '../../engine';
-import {
-  hasRoomForNames,
-  HEAD,
-  headPath,
-  heightOf,
-  noteHeads,
-  voicePairs,
-} from '../../utils/voiceLines';
+import { headPath, headSize, noteHeads, voicePairs } from '../../utils/voiceLines';
 
-const DOT = { width: 8, height: 5 };
 // The hands differ in shape as well as colour.
 const PARTS = {
   left: { color: COLORS[HAND_COLORS.left], roundness: 0.25 },
   right: { color: COLORS[HAND_COLORS.right], roundness: 1 },
   melody: { color: COLORS.text, roundness: 1 },
 };
-const HELD_WIDTH = 4;
-const MOVING_WIDTH = 1.5;
+// How each layer is painted in a part's colour, from the back.
+const LAYERS = {
+  moving: (stroke) => ({ stroke, fill: 'none', strokeWidth: 1.25 }),
+  held: (stroke, head) => ({ stroke, fill: 'none', strokeWidth: Math.max(2.5, head.height / 4) }),
+  heads: (fill) => ({ fill, stroke: COLORS.page }),
+};
+const NAME = { fill: COLORS.onBright, fontFamily: FONTS.musicBold, textAnchor: 'middle' };
+const PIN = { fill: 'none', stroke: COLORS.amber, strokeDasharray: '3 3' };
 const PIN_PADDING = 3;
 
 /**
- * One step's notes, and the lines that lead to them from the notes `before`. It is drawn over the
- * column before too, as far as that one's centre.
+ * One step's notes, and the lines that lead to them from the notes `before`. The picture starts at
+ * the centre of the column before, so its own centre is at `width`.
  */
 function VoiceLines({ chord, voicing, before, pinned, melody, scale, width, showHands }) {
-  const named = hasRoomForNames(scale);
-  const head = named ? HEAD : DOT;
-  const headsOf = (notes) =>
-    noteHeads(notes, scale).map((each) => (named ? each : { ...each, x: 0 }));
-  const heads = headsOf(voicing.notes);
-  const headsBefore = headsOf(before);
-  // A line leaves its column level, so that it never runs behind another note's head.
-  const level = named ? HEAD.width : DOT.width;
+  const { notes, hands } = voicing;
+  const head = headSize(scale);
+  const [headsBefore, heads] = [noteHeads(before, scale), noteHeads(notes, scale)];
+  // Lines run level this far from a column's centre, which is clear of heads that stand abreast.
+  const level = head.width;
   const partOf = (note) =>
-    note === melody ? 'melody' : showHands && voicing.hands.left.includes(note) ? 'left' : 'right';
+    note === melody ? 'melody' : showHands && hands.left.includes(note) ? 'left' : 'right';
 
-  const paths = {};
-  const draw = (note, kind, path) => {
-    const part = (paths[partOf(note)] ??= { heads: '', held: '', moving: '' });
-    part[kind] += path;
-  };
-  for (const [from, to] of voicePairs(before, voicing.notes)) {
-    const start = headsBefore[before.indexOf(from)];
-    const end = heads[voicing.notes.indexOf(to)];
-    const line = `M${start.x + head.width / 2} ${start.y}H${level}L${width - level} ${end.y}`;
-    draw(to, from === to ? 'held' : 'moving', `${line}H${width + end.x}`);
+  const paths = { moving: {}, held: {}, heads: {} };
+  const draw = (layer, note, path) =>
+    (paths[layer][partOf(note)] = (paths[layer][partOf(note)] ?? '') + path);
+  for (const [from, to] of voicePairs(before, notes)) {
+    const [start, end] = [headsBefore[before.indexOf(from)], heads[notes.indexOf(to)]];
+    // A left head's own column draws its line as far as `level`, behind the head beside it.
+    const startX = start.x < 0 ? level : start.x + head.width / 2;
+    const line = `M${startX} ${start.y}H${level}L${width - level} ${end.y}H${width + end.x}`;
+    draw(from === to ? 'held' : 'moving', to, line);
   }
   for (const { note, x, y } of heads) {
     const radius = (PARTS[partOf(note)].roundness * head.height) / 2;
-    draw(note, 'heads', headPath(width + x, y, head, radius));
+    if (x < 0) draw('moving', note, `M${width + x} ${y}H${width + level}`);
+    draw('heads', note, headPath(width + x, y, head, radius));
   }
-  const [bottom, top] = [voicing.rangeLow, voicing.rangeHigh].map((note) => heightOf(note, scale));
+  const [bottom, top] = [heads[0].y, heads.at(-1).y];
   const frame = {
     width: 2 * (level + PIN_PADDING),
     height: bottom - top + head.height + 2 * PIN_PADDING,
@@ -72,23 +67,23 @@ function VoiceLines({ chord, voicing, before, pinned, melody, scale, width, show
         <Path
           testID="pinned-notes"
           d={headPath(width, (top + bottom) / 2, frame, PIN_PADDING)}
-          fill="none"
-          stroke={COLORS.amber}
-          strokeDasharray="3 3"
+          {...PIN}
         />
       )}
-      {Object.entries(paths).map(([part, { held, moving }]) => [
-        held !== '' && <Line key={`${part} held`} d={held} part={part} strokeWidth={HELD_WIDTH} />,
-        moving !== '' && (
-          <Line key={`${part} moving`} d={moving} part={part} strokeWidth={MOVING_WIDTH} />
-        ),
-      ])}
-      {Object.entries(paths).map(([part, path]) => (
-        <Path key={part} testID={`${part}-notes`} d={path.heads} fill={PARTS[part].color} />
-      ))}
-      {named &&
+      {Object.entries(LAYERS).map(([layer, paint]) =>
+        Object.entries(paths[layer]).map(([part, d]) => (
+          <Path key={part} testID={`${part}-${layer}`} d={d} {...paint(PARTS[part].color, head)} />
+        ))
+      )}
+      {head.fontSize &&
         heads.map(({ note, x, y }, index) => (
-          <Text key={index} x={width + x} y={y + 4} {...NAME}>
+          <Text
+            key={index}
+            x={width + x}
+            y={y + head.fontSize * 0.36}
+            fontSize={head.fontSize}
+            {...NAME}
+          >
             {shortName(chord, note)}
           </Text>
         ))}
@@ -97,15 +92,6 @@ function VoiceLines({ chord, voicing, before, pinned, melody, scale, width, show
 }
 
 export default memo(VoiceLines);
-
-const NAME = {
-  fill: COLORS.onBright,
-  fontFamily: FONTS.musicBold,
-  fontSize: 11,
-  textAnchor: 'middle',
-};
-
-const Line = ({ part, ...props }) => <Path fill="none" stroke={PARTS[part].color} {...props} />;
 
 const styles = StyleSheet.create({
   lines: { position: 'absolute', top: 0, pointerEvents: 'none' },

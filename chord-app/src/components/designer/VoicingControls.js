@@ -10,7 +10,7 @@ import SwitchRow from '../SwitchRow';
 export default function VoicingControls({ progression, locked, onChange }) {
   const { t } = useTranslation();
   const { voicing } = progression;
-  const { family, leading, autoInversions, register, bass } = voicing;
+  const { family, leading, register, bass } = voicing;
   const colour = colourOf(voicing);
   const change = (changes) => onChange({ voicing: { ...voicing, ...changes } });
   const chips = (field, values, labelOf, selected) => (
