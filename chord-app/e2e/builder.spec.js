@@ -40,7 +40,7 @@ test('a drop spread shows its other inversions, and Use sets one', async ({ app 
   await expect(app.rows).toContainText(['C7 ·', 'C7/E', 'C7/G', 'C7/B♭']);
   await app.button('Use E B♭ C G').tap();
   await expect(app.choice('1st')).toBeChecked();
-  expect(await app.litKeys()).toEqual([52, 58, 60, 67]);
+  await expect.poll(app.litKeys).toEqual([52, 58, 60, 67]);
 });
 
 test.describe('on a Japanese device', () => {
@@ -58,5 +58,5 @@ test('without sound, a banner says so and the visuals go on', async ({ app, page
   await app.button('Play').tap();
   await expect(app.text('Sound unavailable')).toBeVisible();
   await app.choice('E').tap();
-  expect(await app.litKeys()).toEqual([64, 68, 71]);
+  await expect.poll(app.litKeys).toEqual([64, 68, 71]);
 });

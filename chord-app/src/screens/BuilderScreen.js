@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import BuilderActions from '../components/chord/BuilderActions';
 import BuilderBody from '../components/chord/BuilderBody';
-import NoteEditor from '../components/chord/NoteEditor';
+import BuilderNotes from '../components/chord/BuilderNotes';
 import SymbolField from '../components/chord/SymbolField';
 import { useTypedChord } from '../components/chord/useTypedChord';
 import ErrorText from '../components/ErrorText';
@@ -14,7 +14,6 @@ import {
   changeChord,
   currentChord,
   mayEditNotes,
-  setNotes,
   shiftChord,
   startNewChord,
   typeChord,
@@ -51,12 +50,7 @@ export default function BuilderScreen({ navigation, route }) {
     >
       <ErrorText style={styles.error}>{typed.error}</ErrorText>
       {editing ? (
-        <NoteEditor
-          chord={current.chord}
-          voicing={current.voicing}
-          onChange={setNotes}
-          onDone={() => setEditing(false)}
-        />
+        <BuilderNotes current={current} onDone={() => setEditing(false)} />
       ) : (
         <>
           <BuilderBody current={current} {...handlers} />

@@ -8,7 +8,6 @@ import { keyName } from '../../engine';
 import { rangeOf } from '../../utils/keyLayout';
 import { nameWithOctave } from '../../utils/voicingText';
 import Button from '../Button';
-import { useOverlay } from '../useOverlay';
 import ChordReadout from './ChordReadout';
 import Keyboard61 from './Keyboard61';
 import NoteTools from './NoteTools';
@@ -32,7 +31,6 @@ function fewNotes(t, notes, names) {
 export default function NoteEditor({ compact, onDone, children, ...edited }) {
   const { t } = useTranslation();
   const draft = useNoteDraft(edited);
-  useOverlay(onDone);
   const { chord, notes, marked } = draft;
   const [range] = useState(() => rangeOf([edited.voicing]));
   const voicing = chord ? edited.voicing : notes.length > 0 ? { notes } : undefined;

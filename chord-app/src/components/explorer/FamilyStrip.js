@@ -17,7 +17,7 @@ function FamilyStrip({ style, ...chips }) {
   const { t } = useTranslation();
   const { wide } = useScreenShape();
   const scroller = useRef(null);
-  const place = useRef({ x: 0, view: 0, content: 0 });
+  const place = useRef({ x: null, view: 0, content: 0 });
   const [arrow, setArrow] = useState('more');
   if (wide) return <FamilyChips hideLabel {...chips} style={style} />;
 
@@ -25,14 +25,11 @@ function FamilyStrip({ style, ...chips }) {
     const { x, view, content } = Object.assign(place.current, changes);
     if (view === 0 || content === 0) return;
     setArrow(content <= view ? null : x + view >= content - 1 ? 'back' : 'more');
-  }
-
-  // The chips are about equally wide, so the chosen one's share of the way brings it into view.
-  function resize(changes) {
-    measure(changes);
-    const { view, content } = place.current;
-    const centre = (chips.families.indexOf(chips.selected) + 0.5) / chips.families.length;
-    scroller.current.scrollTo({ x: Math.max(0, centre * content - view / 2), animated: false });
+    if (x !== null) return;
+    // The chips are about equally wide, so the chosen one's share of the way brings it into view.
+    const share = (chips.families.indexOf(chips.selected) + 0.5) / chips.families.length;
+    place.current.x = Math.max(0, share * content - view / 2);
+    scroller.current.scrollTo({ x: place.current.x, animated: false });
   }
 
   function turnPage() {
@@ -48,7 +45,7 @@ function FamilyStrip({ style, ...chips }) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => measure({ x: nativeEvent.contentOffset.x })}
-        onLayout={({ nativeEvent }) => resize({ view: nativeEvent.layout.width })}
+        onLayout={({ nativeEvent }) => measure({ view: nativeEvent.layout.width })}
         onContentSizeChange={(content) => measure({ content })}
       >
         <FamilyChips hideLabel {...chips} />
