@@ -67,7 +67,7 @@ export const registerCost = (top, idealTop) => WEIGHTS.offCentre * (top - idealT
 export const melodyCost = (stray, gap) =>
   WEIGHTS.outOfRegister * stray + WEIGHTS.melodyGap * past(gap, CLOSE_MELODY);
 
-/** How far a generated voicing breaks the rules of thumb. `usual` is what it would cost in any family. */
+/** How far a generated voicing breaks the rules of thumb. `usual` is its cost in any family. */
 export const distaste = (notes, usual, doublings, clusters) =>
   WEIGHTS.taste * usual +
   WEIGHTS.doubledTendency * doublings +

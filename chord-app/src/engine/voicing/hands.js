@@ -34,7 +34,7 @@ const handEffort = (span, count) => span ** 2 + 20 * Math.max(0, count - 3) ** 2
 
 const easyStretch = (notes) => Math.max(REACH_SEMITONES.octave, leastStretch(notes));
 
-/** The split that strains both hands least, where the left hand's strain counts `leftShare` times. */
+/** The split that strains both hands least. The left hand's strain counts `leftShare` times. */
 export function twoHandSplit(notes, leftShare = 1) {
   const allowed = easyStretch(notes);
   let best = 1;

@@ -42,10 +42,7 @@ export function rowsUnderMelody(placed, { chord, palette, topNote, reach, hasBas
 
   const promising = placed
     .filter(({ notes }) => topOf(notes) <= topNote)
-    .map((row) => ({
-      row,
-      hope: placeCost(row, row.notes),
-    }))
+    .map((row) => ({ row, hope: placeCost(row, row.notes) }))
     .sort((a, b) => a.hope - b.hope);
   for (const { row } of promising) {
     if (rows.length >= SPARE * count) break;

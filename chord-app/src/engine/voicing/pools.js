@@ -5,9 +5,8 @@ import { askFor } from './asks.js';
 import { paletteOf } from './colour/palette.js';
 import { inversionCost } from './costs.js';
 import { FAMILY_TABLE, familyFor, lastResort, ownRows } from './families/index.js';
-import { leastBy } from './measures.js';
 import { choosesInversion, isPinned } from './pins.js';
-import { MAX_ROWS } from './rows.js';
+import { clearestRows, MAX_ROWS } from './rows.js';
 
 /**
  * What one step may sound as. Equal steps share one pool.
@@ -73,11 +72,7 @@ function gather(chord, topNote, context, options, inverts) {
   const rows = own.length > 0 ? own : lastResort(family, asks[0]).slice(0, SMOOTH_ROWS);
   // Only a melody under the lowest bass leaves nothing.
   if (rows.length === 0) return gather(chord, null, context, options, inverts);
-  return createPool(
-    chord,
-    leastBy(rows, (row) => row.muddy),
-    rows[0]
-  );
+  return createPool(chord, clearestRows(rows), rows[0]);
 }
 
 /** A step's melody note; null if it has none, or one that is off the keyboard. */
@@ -93,18 +88,22 @@ export function poolsOf(steps, contexts, options) {
   return steps.map((step, index) => {
     const { chord, voicingNotes } = step;
     const topNote = topNoteOf(step);
-    const chordKey = `${harmonyOf(chord).key} ${chord.root}`;
+    const harmony = harmonyOf(chord);
     if (isPinned(step, options)) {
       const pin = { notes: voicingNotes.slice(), cost: 0 };
-      return remember(`${chordKey} pinned ${pin.notes}`, () => createPool(chord, [pin], pin));
+      const key = `${harmony.key} ${chord.root} pinned ${pin.notes}`;
+      return remember(key, () => createPool(chord, [pin], pin));
     }
     // Automatic inversions start from root position, which is what makes the first chord clear.
     const inverts = index > 0 && choosesInversion(chord, options);
     const context = contexts[index];
-    const { key } = paletteOf(harmonyOf(chord), context, options.colour);
-    return remember(
-      `${key} ${chord.root} ${chord.octaveShift} ${chord.spread} ${topNote} ${inverts && context.key} ${optionsKey}`,
-      () => gather(chord, topNote, context, options, inverts)
+    // Each inversion has a palette of its own, so then the whole context counts.
+    const tones = inverts
+      ? `${harmony.key} ${context.key}`
+      : paletteOf(harmony, context, options.colour).key;
+    const key = `${tones} ${chord.root} ${chord.octaveShift} ${chord.spread} ${topNote} ${inverts}`;
+    return remember(`${key} ${optionsKey}`, () =>
+      gather(chord, topNote, context, options, inverts)
     );
   });
 }

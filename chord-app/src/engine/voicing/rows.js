@@ -1,5 +1,5 @@
 import { byCost } from './costs.js';
-import { countMuddy, inRange, transpose } from './measures.js';
+import { countMuddy, inRange, leastBy, transpose } from './measures.js';
 
 /**
  * What a family is asked to voice.
@@ -46,6 +46,8 @@ export function distinctRows(rows) {
   const isNew = (key) => !seen.has(key) && seen.add(key);
   return rows.filter(({ notes }) => isNew(`${notes}`));
 }
+
+export const clearestRows = (rows) => leastBy(rows, (row) => row.muddy);
 
 export const cheapestRows = (rows, count = MAX_ROWS) => rows.slice().sort(byCost).slice(0, count);
 

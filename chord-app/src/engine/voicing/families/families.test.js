@@ -62,6 +62,14 @@ test.each(FAMILIES.slice(1))('%s follows the octave control', (family) => {
   expect(best(-1)).toEqual(best(0).map((note) => note - 12));
 });
 
+test.each(FAMILIES)('%s adds no tone that a symbol leaves out', (family) => {
+  const cases = { 'C7(no5)': 7, 'C13(no5)': 7, 'Cm(no5)': 7, 'Cmaj7(no3)': 4, C6sus4: 4, C5: 4 };
+  for (const [symbol, pitch] of Object.entries(cases)) {
+    const [notes] = leadVoices(steps(symbol), { family, colour: 'rich' });
+    expect([symbol, notes.filter((note) => note % 12 === pitch)]).toEqual([symbol, []]);
+  }
+});
+
 test('twoHand puts the third, seventh and named tensions in the right hand', () => {
   for (const { hands } of listVoicings(chord('C13b9'), { family: 'twoHand' })) {
     expect(hands.left).toHaveLength(1);

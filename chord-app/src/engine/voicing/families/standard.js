@@ -17,7 +17,14 @@ import {
   transpose,
 } from '../measures.js';
 import { rowsUnderMelody } from '../melody.js';
-import { distinctRows, MAX_ROWS, movedRows, withNotes, withoutBass } from '../rows.js';
+import {
+  clearestRows,
+  distinctRows,
+  MAX_ROWS,
+  movedRows,
+  withNotes,
+  withoutBass,
+} from '../rows.js';
 
 const IDEAL_TOP = 70;
 // How far the middle of a voicing may lie from that of a chosen register.
@@ -97,7 +104,6 @@ const inEveryOctave = (rows, fits = () => true) =>
     )
   );
 
-const clearest = (rows) => leastBy(rows, (row) => row.muddy);
 const offsetOf = ({ chord, shift }) => 12 * chord.octaveShift + shift;
 
 function priced(rows, ask) {
@@ -107,14 +113,14 @@ function priced(rows, ask) {
 
 function inRegister(rows, ask) {
   const stray = ({ notes }) => outside(centreOf(notes) - ask.centre - offsetOf(ask), LEEWAY);
-  return leastBy(clearest(inEveryOctave(withHome(rows))), stray).sort(bySpan);
+  return leastBy(clearestRows(inEveryOctave(withHome(rows))), stray).sort(bySpan);
 }
 
 /** The spec's family: the chord's own tones, within two octaves of the Builder's bass. */
 export const STANDARD = {
   suits: () => true,
   rows: (ask) => (ask.shift === 0 ? withHome(rowsFor(ask)) : inRegister(rowsFor(ask), ask)),
-  rowsUnder: (ask) => clearest(inEveryOctave(rowsFor(ask), (top) => top === ask.topNote)),
+  rowsUnder: (ask) => clearestRows(inEveryOctave(rowsFor(ask), (top) => top === ask.topNote)),
   lastResort(ask) {
     const isJustUnder = (top) => top < ask.topNote && top >= ask.topNote - 12;
     return rowsUnderMelody(inEveryOctave(withHome(rowsFor(ask)), isJustUnder), ask, MAX_ROWS);
