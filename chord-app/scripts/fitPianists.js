@@ -20,7 +20,7 @@ function fit(style, prior) {
   return fitSoftmax(choicesIn(played), prior);
 }
 const solo = fit('solo', new Array(WEIGHT_COUNT).fill(0));
-// Pop songs have few tensions. Where they show nothing, pop plays as solo does.
+// Where the pop songs show nothing, such as under a high melody, pop plays as solo does.
 const pop = fit('pop', solo);
 
 const styles = Object.entries({ SOLO: solo, POP: pop }).map(([name, fitted]) => {

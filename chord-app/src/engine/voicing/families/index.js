@@ -1,8 +1,7 @@
-import { POP_WEIGHTS, SOLO_WEIGHTS } from '../pianist/weights.js';
 import { MAX_ROWS } from '../rows.js';
 import { COMPACT } from './compact.js';
 import { DROP_2_AND_4 } from './drop24.js';
-import { fittedFamily } from './fitted.js';
+import { POP, SOLO } from './fitted.js';
 import { QUARTAL } from './quartal.js';
 import { ROOTLESS } from './rootless.js';
 import { SHELL } from './shell.js';
@@ -30,9 +29,8 @@ import { UPPER_STRUCTURE } from './upperStructure.js';
 
 export const FAMILY_TABLE = {
   standard: STANDARD,
-  pop: fittedFamily(POP_WEIGHTS),
-  // A soloist who has no melody still plays high enough to carry one.
-  solo: fittedFamily(SOLO_WEIGHTS, { idealTop: 72 }),
+  pop: POP,
+  solo: SOLO,
   twoHand: TWO_HAND,
   shell: SHELL,
   rootless: ROOTLESS,
