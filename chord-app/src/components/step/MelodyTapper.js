@@ -29,6 +29,7 @@ function neighbours({ steps }, stepId) {
 export default function MelodyTapper({ id, step, locked, onSelect }) {
   const { t } = useTranslation();
   const { previous, next } = useProgression(id, (record) => neighbours(record, step.id));
+  const nextId = next?.id;
   // The keys keep their letters, because no voicing is lit on them.
   const [range] = useState(() => [-11, 10].map((side) => (step.topNote ?? USUAL_TOP) + side));
   const [tapped, setTapped] = useState(null);
@@ -39,7 +40,7 @@ export default function MelodyTapper({ id, step, locked, onSelect }) {
   const set = (note) => heard(setTopNote, id, step.id, note);
   const tap = (note) => {
     setTapped({ note, stepId: step.id });
-    if (inMelodyRange(note) && set(note) && next) onSelect(next.id);
+    if (inMelodyRange(note) && set(note) && next) onSelect(nextId);
   };
   return (
     <>
@@ -68,11 +69,7 @@ export default function MelodyTapper({ id, step, locked, onSelect }) {
             disabled={step.topNote === null}
             onPress={() => set(null)}
           />
-          <Button
-            label={t('step.melody.skip')}
-            disabled={!next}
-            onPress={() => onSelect(next.id)}
-          />
+          <Button label={t('step.melody.skip')} disabled={!next} onPress={() => onSelect(nextId)} />
         </View>
       </ScrollView>
     </>
