@@ -24,7 +24,7 @@ test('1. Basic chord', async ({ app, page }) => {
 
   await expect(app.symbol).toHaveText('Em');
   await expect(app.notes).toHaveText('E G B');
-  expect(await app.litKeys()).toEqual([64, 67, 71]);
+  await expect.poll(app.litKeys).toEqual([64, 67, 71]);
   await waitForRecording(page, 1.5);
   const octave = Array.from({ length: 12 }, (_, index) => 60 + index);
   expect(soundingNotes(await readRecording(page), octave)).toEqual([64, 67, 71]);
@@ -44,7 +44,7 @@ test('3. Free Explorer limit', async ({ app }) => {
   await app.button('Explore voicings').tap();
   await expect(app.rows).toHaveCount(3);
   await app.rows.nth(2).tap();
-  expect(await app.litKeys()).toEqual([60, 67, 76]);
+  await expect.poll(app.litKeys).toEqual([60, 67, 76]);
 
   const locked = app.byId('locked-voicing');
   await expect(locked).toHaveText(Array(12).fill('Unlock with Pro'));
@@ -65,17 +65,17 @@ test('5. Inversion', async ({ app }) => {
   await app.open({ pro: true });
   await app.choice('1st').tap();
   await expect(app.button('E4, bass note, right hand')).toBeInViewport();
-  expect(await app.litKeys()).toEqual([64, 67, 72]);
+  await expect.poll(app.litKeys).toEqual([64, 67, 72]);
 });
 
 test('6. Octave range limit', async ({ app }) => {
   await app.open({ pro: true });
   await app.typeSymbol('F#/A#');
   await app.button('Increase: Octave').tap();
-  expect(await app.litKeys()).toEqual([82, 85, 90]);
+  await expect.poll(app.litKeys).toEqual([82, 85, 90]);
   await app.button('Increase: Octave').tap();
   await expect(app.text('That octave is out of range')).toBeVisible();
-  expect(await app.litKeys()).toEqual([82, 85, 90]);
+  await expect.poll(app.litKeys).toEqual([82, 85, 90]);
 });
 
 test('7. Create and reorder', async ({ app }) => {
@@ -147,6 +147,7 @@ test('10. MIDI export', async ({ app }) => {
   const shown = [];
   for (const index of [0, 1, 2, 3]) {
     await app.editCard(index);
+    await expect(app.byId('step-bar')).toContainText(`Bar ${index + 1}`);
     shown.push([index * 1920, await app.litKeys()]);
   }
   const { fileName, bytes } = await app.exportMidi();

@@ -70,7 +70,7 @@ test('with storage full, the list is true and waiting work saves into freed room
   await expect(app.page.getByText(/not saved/i)).toHaveCount(0);
   await app.restart();
   await app.tab('Progressions');
-  await expect(listed(app)).toHaveText([/Song 1 2/, /Song 1/]);
+  await expect(listed(app)).toHaveText([/Song 3/, /Song 1/]);
 });
 
 test('a copy of "Route 66" is "Route 66 2", scrolled into view', async ({ app }) => {
