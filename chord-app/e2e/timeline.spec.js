@@ -14,7 +14,7 @@ const cardAt = (app, bar) => app.cards.and(app.page.getByLabel(new RegExp(`, bar
 const expectKeys = (app, notes) => expect.poll(app.litKeys).toEqual(notes);
 
 test('the lines show held and moving notes, the hands and a rest, and say so', async ({ app }) => {
-  const voicing = { ...PRESETS.close, family: 'shell' };
+  const voicing = { ...PRESETS.solo, family: 'shell' };
   await openSong(app, { chart: 'Dm7 G7 N.C. Cmaj7', voicing });
   const [, g7, rest, afterRest] = await app.voices.all();
   await expect(g7).toHaveAccessibleName(

@@ -35,7 +35,7 @@ function StepStrip({ id, cellWidth, viewWidth, scrollX, editing, onOpen }) {
   const box = useRef(null);
   const list = useRef(null);
   const cellsInView = Math.ceil(viewWidth / cellWidth);
-  const { lifted, ...drag } = useCardDrag(id, cellsInView);
+  const { lifted, ...drag } = useCardDrag(id, viewWidth, cellsInView);
   useScrollBlock(box, lifted);
   const { touches, showAdded } = useFollow({
     list,

@@ -9,9 +9,27 @@ import { moveStep } from '../../stores/stepEdits';
 // In views: the one that shows, and half of one on each side.
 const WINDOW = 2;
 
+// The share of the view, at each side, in which a dragged card scrolls the list.
+const EDGE = 0.15;
+
+/**
+ * The list scrolls only the way that it takes the finger to be moving, and it takes a slow or still
+ * finger to be moving left. This pan tells it that the finger heads for the nearer edge.
+ */
+function panToNearerEdge(viewWidth) {
+  const pan = Gesture.Pan();
+  const listen = pan.onUpdate.bind(pan);
+  pan.onUpdate = (handler) =>
+    listen((event) => {
+      'worklet';
+      handler({ ...event, velocityX: event.x - viewWidth / 2 });
+    });
+  return pan;
+}
+
 /** The list's props for dragging a card, and `lifted`, which is true during a drag. */
-export function useCardDrag(id, cellsInView) {
-  const panGesture = useMemo(() => Gesture.Pan(), []);
+export function useCardDrag(id, viewWidth, cellsInView) {
+  const panGesture = useMemo(() => panToNearerEdge(viewWidth), [viewWidth]);
   const lifted = useSharedValue(false);
   const origin = useSharedValue(0);
   // A dragged card is drawn by the cell that it left, so the list must draw that far back.
@@ -40,5 +58,13 @@ export function useCardDrag(id, cellsInView) {
     [id]
   );
   const windowSize = WINDOW + 2 * viewsDragged;
-  return { lifted, panGesture, windowSize, onDragStart, onIndexChange, onReorder };
+  return {
+    lifted,
+    panGesture,
+    windowSize,
+    autoscrollThreshold: EDGE,
+    onDragStart,
+    onIndexChange,
+    onReorder,
+  };
 }
