@@ -37,8 +37,12 @@ export default function App() {
   useEffect(() => {
     if (!ready) return;
     hideAsync();
-    startSound();
     return watchStorage();
+  }, [ready]);
+
+  // Opening the audio device is slow, so it waits for the end of the first frame.
+  useEffect(() => {
+    if (ready) requestAnimationFrame(() => setTimeout(startSound));
   }, [ready]);
 
   return (

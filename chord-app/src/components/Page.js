@@ -20,7 +20,7 @@ export default function Page({
   pushed = Boolean(onBack),
   children,
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const insets = {
     paddingTop: top,
@@ -29,7 +29,7 @@ export default function Page({
     paddingBottom: pushed ? bottom : 0,
   };
   return (
-    <View lang={i18n.language} style={[styles.page, insets]}>
+    <View style={[styles.page, insets]}>
       <View style={[styles.header, onBack && styles.withBack]}>
         {onBack && (
           <Button

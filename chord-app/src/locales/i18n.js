@@ -1,31 +1,34 @@
-// Hermes has no Intl.PluralRules of its own.
-import 'intl-pluralrules';
-
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { LANGUAGES } from '../constants/languages';
-import de from './de';
-import en from './en';
-import es from './es';
-import fr from './fr';
-import ja from './ja';
-import pt from './pt';
+import { declareLanguage, deviceLanguages } from './device';
+
+const STRINGS = {
+  en: () => require('./en'),
+  es: () => require('./es'),
+  fr: () => require('./fr'),
+  de: () => require('./de'),
+  pt: () => require('./pt'),
+  ja: () => require('./ja'),
+};
+
+/** A language is part of the app, so it is there at once, but it is read only when first spoken. */
+const resourceOf = (code) => ({
+  get translation() {
+    return STRINGS[code]().default;
+  },
+});
 
 /** The first of the device's languages that the app speaks, or English. */
-export const deviceLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => languageCode)
-    .find((code) => code in LANGUAGES) ?? 'en';
+export const deviceLanguage = () => deviceLanguages().find((code) => code in LANGUAGES) ?? 'en';
 
 const i18n = createInstance();
 
+i18n.on('languageChanged', declareLanguage);
 i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    Object.entries({ en, es, fr, de, pt, ja }).map(([code, translation]) => [code, { translation }])
-  ),
-  lng: 'en',
+  resources: Object.fromEntries(Object.keys(LANGUAGES).map((code) => [code, resourceOf(code)])),
+  lng: deviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,
   // React draws strings as text, so nothing needs escaping.

@@ -9,9 +9,7 @@ import TabButton from '../components/TabButton';
 import TabScene from '../components/TabScene';
 import { COLORS } from '../constants/tokens';
 import BuilderScreen from './BuilderScreen';
-import ExplorerScreen from './ExplorerScreen';
-import ProgressionsScreen from './ProgressionsScreen';
-import SettingsScreen from './SettingsScreen';
+import { getExplorer, getProgressions, getSettings } from './laterScreens';
 
 const Tabs = createBottomTabNavigator();
 const ICONS = { Builder: PianoIcon, Explorer: Layers, Progressions: ListMusic, Settings };
@@ -41,9 +39,9 @@ export default function HomeTabs() {
       screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tabs.Screen name="Builder" component={BuilderScreen} />
-      <Tabs.Screen name="Explorer" component={ExplorerScreen} />
-      <Tabs.Screen name="Progressions" component={ProgressionsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Explorer" getComponent={getExplorer} />
+      <Tabs.Screen name="Progressions" getComponent={getProgressions} />
+      <Tabs.Screen name="Settings" getComponent={getSettings} />
     </Tabs.Navigator>
   );
 }

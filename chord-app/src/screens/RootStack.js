@@ -14,12 +14,9 @@ import { followScreens } from '../services/backButton';
 import { useGateStore } from '../stores/gate';
 import { watchPurchases } from '../stores/purchases';
 import { shieldTap } from '../stores/tapShield';
-import ArticleScreen from './ArticleScreen';
 import BuilderScreen from './BuilderScreen';
-import { getDesigner, prefetchDesigner } from './designerLoader';
-import ExplorerScreen from './ExplorerScreen';
 import HomeTabs from './HomeTabs';
-import UpgradeScreen from './UpgradeScreen';
+import { getArticle, getDesigner, getExplorer, getUpgrade, prefetchDesigner } from './laterScreens';
 
 const Stack = createStackNavigator();
 
@@ -64,16 +61,16 @@ export default function RootStack() {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="InsertChord" component={BuilderScreen} />
-        <Stack.Screen name="InsertExplorer" component={ExplorerScreen} />
-        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="InsertExplorer" getComponent={getExplorer} />
+        <Stack.Screen name="Upgrade" getComponent={getUpgrade} />
         <Stack.Screen
           name="Privacy"
-          component={ArticleScreen}
+          getComponent={getArticle}
           initialParams={{ article: 'privacy' }}
         />
         <Stack.Screen
           name="Credits"
-          component={ArticleScreen}
+          getComponent={getArticle}
           initialParams={{ article: 'credits' }}
         />
       </Stack.Navigator>
