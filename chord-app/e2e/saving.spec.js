@@ -108,9 +108,9 @@ test('an Explorer voicing is still in use after a restart', async ({ app }) => {
   await app.tab('Explorer');
   await app.button('Use C G C E').tap();
   await expect(app.notes).toHaveText('C G C E');
-  const keys = await app.litKeys();
+  await expect.poll(app.litKeys).toEqual([60, 67, 72, 76]);
   await app.restart();
-  await expect.poll(app.litKeys).toEqual(keys);
+  await expect.poll(app.litKeys).toEqual([60, 67, 72, 76]);
 });
 
 test('work from format 1 goes through a backup to a new install, with the same MIDI', async ({
