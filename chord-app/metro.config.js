@@ -1,8 +1,13 @@
+const { availableParallelism } = require('node:os');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { RELEASE_SETTINGS, checkReleaseSettings } = require('./releaseSettings');
 
 const config = getDefaultConfig(__dirname);
+
+// Metro would leave a core free, which on a machine of two is half of it.
+config.maxWorkers = Math.min(availableParallelism(), 8);
 
 // Settings are written into the modules that read them, and Metro's cache does not notice when
 // they change: without this, a release could carry the key of the build before it.
