@@ -17,6 +17,18 @@ const CASES = [
   ...['es', 'fr', 'pt'].map((language) => ({ language, viewport: SIZES[0] })),
 ];
 
+/** Runs in the page. Waits until no element has come, gone or moved for some frames. */
+async function comeToRest() {
+  const places = () =>
+    JSON.stringify([...document.querySelectorAll('body *')].map((e) => e.getBoundingClientRect()));
+  for (let still = 0, last; still < 4;) {
+    await new Promise(requestAnimationFrame);
+    const now = places();
+    still = now === last ? still + 1 : 0;
+    last = now;
+  }
+}
+
 async function seriousAccessFaults(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.addScriptTag({ path: AXE });
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
@@ -33,9 +45,10 @@ for (const { language, viewport } of CASES) {
       app,
       page,
     }) => {
+      test.slow();
       const faults = [];
       const visit = async (name) => {
-        await page.waitForTimeout(150);
+        await page.evaluate(comeToRest);
         const folder = process.env.SCREENSHOTS;
         if (folder)
           await page.screenshot({ path: `${folder}/${language}-${viewport.width}-${name}.png` });
@@ -53,6 +66,8 @@ for (const { language, viewport } of CASES) {
       await app.button(app.words.designer.export).tap();
       await app.text(app.words.upgrade.notice.offline).waitFor();
       await visit('upgrade');
+      await app.button(app.words.upgrade.demo.after).tap();
+      await visit('upgrade-demo');
       await app.open({ pro: true });
       await tourAsPro(app, visit);
       expect(faults).toEqual([]);

@@ -1,6 +1,7 @@
 // Seeded random taps on whatever is on screen, with reloads, language changes and loss of Pro.
 import fc from 'fast-check';
 
+import { PRESETS } from '../src/engine/index.js';
 import {
   clearRecording,
   excerpt,
@@ -16,9 +17,9 @@ import { touchDrag } from './support/touch.js';
 const MOVES = 220;
 const SONGS = [
   { chart: 'Dm7 G7 | Cmaj7 | A7b9', loop: true },
-  { chart: 'C Am F G', style: 'pop' },
+  { chart: 'C Am N.C. F G', style: 'pop', voicing: PRESETS.leftHand },
 ];
-const TEXTS = ['F#m7b5', 'C G | Am F', '2,5', 'nonsense', ''];
+const TEXTS = ['F#m7b5', 'C G | N.C. | Am F', '2,5', '20', 'nonsense', ''];
 
 /** Runs in the page. The middle of one of the controls that a finger could reach, by `choice`. */
 function pickTarget(choice) {
@@ -27,7 +28,10 @@ function pickTarget(choice) {
       'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=slider]'
     ),
   ]
-    .filter((element) => !/^key-\d+$/.test(element.dataset.testid ?? ''))
+    // A few unlit keys stand for the rest, which would take most of the taps.
+    .filter(
+      (element) => !/^key-\d+$/.test(element.dataset.testid) || /[05]$/.test(element.dataset.testid)
+    )
     .map((element) => {
       const { x, y, width, height } = element.getBoundingClientRect();
       return { element, x: x + width / 2, y: y + height / 2 };
@@ -44,7 +48,10 @@ const savedSongs = (page) =>
       .sort()
   );
 
-for (const seed of [1, 2, 3]) {
+// Seeds from this one on go back into the step sheet whenever they are in the Designer without it.
+const SHEET_SEED = 4;
+
+for (const seed of [1, 2, 3, 4, 5]) {
   test(`shaking with seed ${seed} breaks nothing`, async ({ app, page }) => {
     await recordAudio(page);
     await page.route(`${BACKEND_URL}/**`, (route) => route.abort());
@@ -80,6 +87,10 @@ for (const seed of [1, 2, 3]) {
       // A swipe brings up Undo, for the taps that follow to find.
       if (move % 40 === 3 && (await app.cards.count()) > 0)
         await touchDrag(app.cards.first(), { dy: -70 });
+      const isOutside = seed >= SHEET_SEED && (await app.byId('step-sheet').count()) === 0;
+      const card =
+        isOutside && (await app.cards.count()) > 0 && (await app.cards.first().boundingBox());
+      if (card) await page.touchscreen.tap(card.x + card.width / 2, card.y + card.height / 2);
       const { x, y, isField } = await page.evaluate(pickTarget, choice);
       await page.touchscreen.tap(x, y);
       if (isField) await page.keyboard.type(`${TEXTS[choice % TEXTS.length]}\n`);
@@ -88,7 +99,8 @@ for (const seed of [1, 2, 3]) {
     }
 
     // Back out of everything. Only a chord that was just struck may still ring, and not for long.
-    for (let i = 0; i < 8 && !(await page.getByRole('tablist').isVisible()); i++) {
+    const appTabs = page.getByRole('tablist').and(page.locator(':not([role=dialog] *)'));
+    for (let i = 0; i < 8 && !(await appTabs.isVisible()); i++) {
       await page.keyboard.press('Escape');
       await page.getByRole('button').first().tap();
     }

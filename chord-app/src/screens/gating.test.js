@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeShareSheet } from '../../testing/fakes/expoSharing';
 import { asStored, SAVED_SONGS, VERSION_1 } from '../../testing/fixtures';
@@ -17,7 +17,8 @@ import * as steps from '../stores/stepEdits';
 const ID = 'cadence';
 const STEP = 'cadence1';
 const DESIGNER = ['Progressions', 'Cadence'];
-const SHEET = [...DESIGNER, 'Dm7, 4 beats'];
+const SHEET = [...DESIGNER, 'Dm7, 4 beats, bar 1'];
+const BY_HAND = { chord: DEFAULT_CHORD, notes: [48, 64, 67] };
 
 const row = (index, chord = DEFAULT_CHORD, options = {}) => exploreVoicings(chord, options)[index];
 const typed = (symbol) => () => chords.typeChord(parseChord(symbol));
@@ -51,19 +52,25 @@ const WALK = {
     ],
   },
   reach: { taps: [['Settings', 'Tenth']], actions: [() => changeSettings({ reach: 'octave' })] },
-  topNote: { taps: [], actions: [] },
-  editNotes: { taps: [], actions: [] },
+  topNote: { taps: [['Explorer', 'Top note']], actions: [() => chords.chooseTopNote(72)] },
+  editNotes: { taps: [], actions: [() => chords.setNotes(BY_HAND)] },
   // It has no action: what it hides is tested below.
   handsAndDegrees: { taps: [], actions: [] },
   editProgressions: {
     taps: [
       ['Progressions', 'New'],
       ['Progressions', 'Duplicate: Cadence'],
-      [...DESIGNER, 'Pop'],
+      [...DESIGNER, 'Solo'],
+      [...DESIGNER, 'Voicing', 'Rich'],
+      [...DESIGNER, 'Voicing', '+1'],
+      [...DESIGNER, 'Voicing', 'Play the bass'],
+      [...DESIGNER, 'Voicing', 'Bass on its own MIDI track'],
+      [...DESIGNER, 'Rhythm', 'Waltz'],
       [...DESIGNER, 'Loop'],
-      [...DESIGNER, 'Increase: Tempo'],
+      [...DESIGNER, 'Rhythm', 'Increase: Tempo'],
       [...DESIGNER, 'Increase: Key'],
       [...SHEET, 'Move later'],
+      [...SHEET, 'Increase: Length in beats'],
       [...SHEET, 'Delete'],
     ],
     actions: [
@@ -81,6 +88,11 @@ const WALK = {
       () => steps.unpinStep(ID, STEP),
       () => steps.pinStep(ID, STEP, row(0)),
       () => steps.setTopNote(ID, STEP, 72),
+      () => steps.setStepNotes(ID, STEP, BY_HAND),
+      () => steps.typeStepChord(ID, STEP, parseChord('F')),
+      () => progressions.undo(ID),
+      () => progressions.redo(ID),
+      () => progressions.choosePreset(ID, 'jazz'),
       () => steps.moveStep(ID, 0, 1),
       () => steps.deleteStep(ID, STEP),
     ],
@@ -138,6 +150,25 @@ describe.each(Object.entries(WALK))('%s', (_, { taps, actions }) => {
   });
 });
 
+test.each(['Notes', 'Melody'])('a key in the sheet’s %s is refused', async (tab) => {
+  await launchApp({ storage: SAVED_SONGS });
+  await press(...SHEET, tab);
+  await expectGated(async () => {
+    fireEvent(control('E5'), 'accessibilityTap');
+    await settle();
+  });
+});
+
+test('the sheet shows a free user only the voicing in use, and will not pin it', async () => {
+  await launchApp({ storage: SAVED_SONGS });
+  await press(...SHEET, 'Voicing');
+  expect(screen.getAllByTestId('voicing')).toHaveLength(1);
+  await expectGated(async () => {
+    fireEvent.press(screen.getByRole('button', { name: /In use/ }));
+    await settle();
+  });
+});
+
 test('the Explorer holds only three real rows, and the rest open Upgrade', async () => {
   await launchApp();
   await press('Explorer');
@@ -175,6 +206,7 @@ test('a Pro voicing that was in use goes when Pro does', async () => {
 
 test.each([
   [['Add to progression']],
+  [['Edit notes']],
   [['Progressions', 'Rename: Cadence']],
   [['Progressions', 'Delete: Cadence']],
   [[...DESIGNER, 'Add chord']],

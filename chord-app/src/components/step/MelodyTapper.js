@@ -77,7 +77,7 @@ export default function MelodyTapper({ id, step, locked, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACE.xs, padding: SPACE.sm },
+  body: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs, padding: SPACE.sm },
   row: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm },
   centred: { textAlign: 'center' },
 });

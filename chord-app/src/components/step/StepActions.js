@@ -17,7 +17,7 @@ export default function StepActions({ id, stepId, locked }) {
         iconOnly
         icon={ArrowLeft}
         label={t('step.moveEarlier')}
-        locked={locked}
+        locked={locked && !ends?.isFirst}
         disabled={ends?.isFirst}
         onPress={() => nudgeStep(id, stepId, -1)}
       />
@@ -25,7 +25,7 @@ export default function StepActions({ id, stepId, locked }) {
         iconOnly
         icon={ArrowRight}
         label={t('step.moveLater')}
-        locked={locked}
+        locked={locked && !ends?.isLast}
         disabled={ends?.isLast}
         onPress={() => nudgeStep(id, stepId, 1)}
       />

@@ -51,7 +51,7 @@ export default function StepBar({ id, stepId, locked, onSelect }) {
           onPress={() => go(-1)}
         />
         <AppText testID="step-bar" size="small" aria-live="polite" style={styles.number}>
-          {t('step.bar', { bar: place.bar })}
+          {t('designer.barTitle', { bar: place.bar })}
         </AppText>
         <Button
           iconOnly

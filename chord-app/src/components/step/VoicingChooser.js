@@ -10,6 +10,7 @@ import { rangeOf } from '../../utils/keyLayout';
 import { useStableCallback } from '../../utils/useStableCallback';
 import FamilyStrip from '../explorer/FamilyStrip';
 import VoicingList from '../explorer/VoicingList';
+import ReadOnlyBanner from '../progressions/ReadOnlyBanner';
 import AutoButton from './AutoButton';
 import { heard } from './heard';
 import { useLeadingOptions } from './useLeadingOptions';
@@ -63,6 +64,7 @@ export default function VoicingChooser(job) {
           style={styles.families}
         />
       </View>
+      {locked && <ReadOnlyBanner />}
       <VoicingList
         rows={rows}
         lockedCount={0}
