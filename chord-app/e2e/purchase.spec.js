@@ -1,4 +1,13 @@
 // The release build against the real backend, which runs over fake stores.
+import {
+  clearRecording,
+  excerpt,
+  loudnessDb,
+  readRecording,
+  recordAudio,
+  soundingNotes,
+  waitForRecording,
+} from './support/audio.js';
 import { BACKEND_URL, ENTITLEMENT_KEY, proRecord, startBackend } from './support/pro.js';
 import { expect, test } from './support/test.js';
 
@@ -130,4 +139,28 @@ test('Pro restored into full storage is saved by Try again', async ({ app, page 
   await app.restart();
   await app.tone('9').tap();
   await expect(app.symbol).toHaveText('Cadd9');
+});
+
+test('a free user hears voice-leading before and after, until leaving', async ({ app, page }) => {
+  await recordAudio(page);
+  await app.open();
+  await app.tone('9').tap();
+  // The second chord, A7, lies a fifth under Em7 until it is led.
+  for (const [take, heard] of [
+    ['Before', [57, 61]],
+    ['After', []],
+  ]) {
+    await app.button(take).tap();
+    await clearRecording(page);
+    await expect(app.byId('demo-sounding')).toHaveText('A7');
+    await clearRecording(page);
+    await waitForRecording(page, 0.4);
+    const sound = excerpt(await readRecording(page), 0.1, 0.4);
+    expect(soundingNotes(sound, [57, 61, 64])).toEqual([...heard, 64]);
+  }
+  await app.button('Close').tap();
+  await expect(app.symbol).toBeVisible();
+  await clearRecording(page);
+  await waitForRecording(page, 1);
+  expect(loudnessDb(excerpt(await readRecording(page), 0.5, 1))).toBeLessThan(-100);
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACE } from '../../constants/tokens';
+import { READING_WIDTH, SPACE } from '../../constants/tokens';
 import { keyName } from '../../engine';
 import { rangeOf } from '../../utils/keyLayout';
 import { nameWithOctave } from '../../utils/voicingText';
@@ -74,5 +74,12 @@ export default function NoteEditor({ compact, onDone, children, ...edited }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tools: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  tools: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
 });

@@ -40,16 +40,21 @@ export default function NoteTools({ draft, nameOf }) {
         <Button label={t('notes.clear')} disabled={notes.length === 0} onPress={draft.clear} />
       </View>
       {notes.length > 0 && (
-        <View style={[styles.row, styles.notes]}>
+        <View style={styles.group}>
+          <View style={styles.row}>
+            <AppText size="caption" color="muted" style={[styles.fill, styles.label]}>
+              {t('notes.move')}
+            </AppText>
+            {MOVES.map(moveButton)}
+          </View>
           <ChipGroup
             label={t('notes.move')}
+            hideLabel
             music
             options={notes.map((value) => ({ value, label: nameOf(value) }))}
             selected={marked}
             onSelect={draft.mark}
-            style={styles.fill}
           />
-          {MOVES.map(moveButton)}
         </View>
       )}
       {chord && (
@@ -67,6 +72,7 @@ export default function NoteTools({ draft, nameOf }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  notes: { alignItems: 'flex-end' },
+  group: { gap: SPACE.xs },
+  label: { alignSelf: 'flex-end' },
   fill: { flex: 1 },
 });

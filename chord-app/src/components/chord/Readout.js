@@ -33,9 +33,11 @@ export default function Readout({ title, names, remarks, notes, onPlay, children
           {wrappable(title)}
         </AppText>
         <View style={styles.line}>
-          <AppText testID="notes" size="small" color="teal" music style={styles.shrinks}>
-            {names}
-          </AppText>
+          {notes.length > 0 && (
+            <AppText testID="notes" size="small" color="teal" music style={styles.shrinks}>
+              {names}
+            </AppText>
+          )}
           {Boolean(remarks) && (
             <AppText size="caption" color="muted" music style={styles.shrinks}>
               {remarks}

@@ -14,10 +14,11 @@ import MiniKeyboard from './MiniKeyboard';
 function VoicingRow({ row, isHome, isShown, isInUse, showSymbol, low, high, onShow, onUse }) {
   const { t } = useTranslation();
   const { chord, voicing, family, sharesNames } = row;
-  const names = spelledNotes(chord, voicing.notes, { octaves: sharesNames });
+  const placed = spelledNotes(chord, voicing.notes, { octaves: true });
   // A rootless voicing is the notes over its bass.
-  const headline =
-    family === 'rootless' && voicing.bass !== null ? names.replace('  ', ' | ') : names;
+  const setsBassApart = family === 'rootless' && voicing.bass !== null;
+  // Read aloud, octaves are worth their time only where they tell two rows apart.
+  const names = sharesNames ? placed : spelledNotes(chord, voicing.notes);
   const details = [
     isInUse && t('explorer.inUse'),
     showSymbol && chordSymbol(chord),
@@ -33,8 +34,8 @@ function VoicingRow({ row, isHome, isShown, isInUse, showSymbol, low, high, onSh
         onPress={() => onShow(row)}
         style={styles.body}
       >
-        <AppText size={sharesNames ? 'small' : 'body'} music bold>
-          {headline}
+        <AppText size="small" music bold>
+          {setsBassApart ? placed.replace('  ', ' | ') : placed}
         </AppText>
         <AppText size="caption" color="muted" music>
           {details.join(DOT)}
