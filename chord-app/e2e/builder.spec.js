@@ -1,4 +1,3 @@
-import { LANGUAGES } from '../src/constants/languages.js';
 import { expect, test } from './support/test.js';
 
 test.describe('on the smallest phone', () => {
@@ -174,7 +173,7 @@ test("a chord from the Designer's + starts clean, and the Builder keeps its own"
   await expect(app.symbol).toHaveText('F♯m9');
 });
 
-for (const language of Object.keys(LANGUAGES)) {
+for (const language of ['en', 'es', 'fr', 'de', 'pt']) {
   test.describe(() => {
     test.use({ viewport: { width: 320, height: 568 }, language });
 

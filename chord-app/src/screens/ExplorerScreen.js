@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,12 +21,17 @@ import { nameWithOctave } from '../utils/voicingText';
 const CATCH_UP_MS = 150;
 
 export default function ExplorerScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const current = useWhileFocused(useCurrentChord(), CATCH_UP_MS);
+  return (
+    <Explorer current={current} navigation={navigation} pushed={route.name === 'InsertExplorer'} />
+  );
+}
+
+const Explorer = memo(function Explorer({ current, navigation, pushed }) {
+  const { t } = useTranslation();
   const { families, family, topNote, rows, ...list } = useExplorer(current);
   const [heard, setHeard] = useState(null);
   useEffect(() => navigation.addListener('blur', () => setHeard(null)), [navigation]);
-  const pushed = route.name === 'InsertExplorer';
   const inUse = rows.find((row) => row.voicing.id === current.voicing.id);
   const shown = rows.includes(heard) ? heard : (inUse ?? rows[0]);
   const hasTopNote = topNote !== null;
@@ -70,7 +75,7 @@ export default function ExplorerScreen({ navigation, route }) {
       />
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   families: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PIANO_COLORS, SPACE } from '../../constants/tokens';
@@ -8,7 +9,7 @@ import AppText from '../AppText';
 const NAMES = KEYBOARD_NOTES.filter((note) => !isBlackKey(note)).map((note) => pitchName(note));
 
 /** The white keys' letters. They lie under the keys, so a lit key covers its own. */
-export default function KeyNames() {
+function KeyNames() {
   return (
     <View aria-hidden testID="letters" style={styles.row}>
       {NAMES.map((name, index) => (
@@ -19,6 +20,8 @@ export default function KeyNames() {
     </View>
   );
 }
+
+export default memo(KeyNames);
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0, bottom: SPACE.xs, flexDirection: 'row' },

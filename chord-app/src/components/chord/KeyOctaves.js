@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { keyName, LOWEST_NOTE } from '../../engine';
@@ -10,7 +11,7 @@ const LABEL_WIDTH = 18;
 const C_KEYS = KEYBOARD_NOTES.filter((note) => note % 12 === 0);
 
 /** Names each C on the case above it, where no chord can cover it. */
-export default function KeyOctaves({ keyWidth }) {
+function KeyOctaves({ keyWidth }) {
   const leftOf = (note) => {
     const centred = keyBox(note, LOWEST_NOTE).centre * keyWidth - LABEL_WIDTH / 2;
     return Math.max(0, Math.min(centred, WHITE_KEY_COUNT * keyWidth - LABEL_WIDTH));
@@ -32,6 +33,8 @@ export default function KeyOctaves({ keyWidth }) {
     </View>
   );
 }
+
+export default memo(KeyOctaves);
 
 const styles = StyleSheet.create({
   row: { height: OCTAVES_HEIGHT },

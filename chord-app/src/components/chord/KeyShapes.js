@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -29,8 +30,8 @@ export default function KeyShapes({ lit, markedNote, size }) {
   );
 }
 
-function Keys({ notes, fill, size }) {
+const Keys = memo(function Keys({ notes, fill, size }) {
   return <Path d={keysPath(notes, size)} fill={fill} stroke={PIANO_COLORS.case} />;
-}
+});
 
 const styles = StyleSheet.create({ shapes: { position: 'absolute' } });

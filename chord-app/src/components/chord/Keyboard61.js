@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,8 +41,10 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
   const details = useHandsAndDegrees(voicing, chord);
   const { keyWidth, ...scroll } = useKeyScroll({ voicing, range, steady, markedNote });
   const keyHeight = tall && !compact ? 112 : 84;
-  const radius = Math.min(RADIUS.key, keyWidth / 4);
-  const size = { lowest: LOWEST_NOTE, highest: HIGHEST_NOTE, keyWidth, keyHeight, radius };
+  const size = useMemo(() => {
+    const radius = Math.min(RADIUS.key, keyWidth / 4);
+    return { lowest: LOWEST_NOTE, highest: HIGHEST_NOTE, keyWidth, keyHeight, radius };
+  }, [keyWidth, keyHeight]);
   const lit = voicing?.notes ?? NO_NOTES;
   const activate = useStableCallback((note) => {
     strikeKey(note);
@@ -57,8 +59,7 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
       {...LEFT_TO_RIGHT}
       style={[styles.case, LEFT_TO_RIGHT.style]}
     >
-      <LinearGradient colors={PIANO_COLORS.backdrop} style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={PIANO_COLORS.white} style={[styles.ivory, { height: keyHeight }]} />
+      <Backdrop keyHeight={keyHeight} />
       <KeySurface
         size={size}
         scroll={scroll}
@@ -95,6 +96,16 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
     </View>
   );
 }
+
+const Backdrop = memo(function Backdrop({ keyHeight }) {
+  return (
+    <>
+      {' '}
+      <LinearGradient colors={PIANO_COLORS.backdrop} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={PIANO_COLORS.white} style={[styles.ivory, { height: keyHeight }]} />
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   case: { borderTopWidth: 1, borderTopColor: PIANO_COLORS.hairline },

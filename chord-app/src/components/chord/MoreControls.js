@@ -10,15 +10,26 @@ import ToneChips from './ToneChips';
 /** The rarer qualities and alterations, and any note in the bass. */
 export default function MoreControls({ chord, onChange }) {
   const { t } = useTranslation();
-  const locked = useLocks();
   const inUse = [chord.quality, ...chord.alterations]
     .filter((choice) => [...MORE_QUALITIES, ...MORE_ALTERATIONS].includes(choice))
     .map(withSigns);
   const slash = 'bass' in chord ? [`/${shortName(chord, chord.bass)}`] : [];
+  return (
+    <Disclosure label={t('chord.more')} summary={[...inUse, ...slash].join('  ')}>
+      <RareChips chord={chord} onChange={onChange} />
+    </Disclosure>
+  );
+}
+
+function RareChips({ chord, onChange }) {
+  const { t } = useTranslation();
+  const locked = useLocks();
+  const { extensions, alterations } = chord;
   // Choosing the root is the way back to no slash, which is free.
   const bassChange = (pitch) => (pitch === chord.root ? { inversion: 0 } : { bass: pitch });
   return (
-    <Disclosure label={t('chord.more')} summary={[...inUse, ...slash].join('  ')}>
+    <>
+      {' '}
       <ChipGroup
         label={t('chord.moreQualities')}
         music
@@ -27,7 +38,13 @@ export default function MoreControls({ chord, onChange }) {
         selected={chord.quality}
         onSelect={(quality) => onChange({ quality })}
       />
-      <ToneChips field="alterations" tones={MORE_ALTERATIONS} chord={chord} onChange={onChange} />
+      <ToneChips
+        field="alterations"
+        tones={MORE_ALTERATIONS}
+        extensions={extensions}
+        alterations={alterations}
+        onChange={onChange}
+      />
       <ChipGroup
         label={t('chord.bass')}
         music
@@ -40,6 +57,6 @@ export default function MoreControls({ chord, onChange }) {
         selected={bassOf(chord)}
         onSelect={(pitch) => onChange(bassChange(pitch))}
       />
-    </Disclosure>
+    </>
   );
 }

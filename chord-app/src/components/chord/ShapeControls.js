@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import { inversionCount, MAX_INVERSION, SPREADS } from '../../engine';
+import { MAX_INVERSION, SPREADS } from '../../engine';
 import { useLocks } from '../../stores/gate';
 import { signed } from '../../utils/voicingText';
 import AppText from '../AppText';
@@ -11,14 +12,12 @@ import Stepper from '../Stepper';
 
 const INVERSIONS = Array.from({ length: MAX_INVERSION + 1 }, (_, inversion) => inversion);
 
-/**
- * How a chord lies on the keys. `inversion` and `spread` are what to show as chosen, if that is not
- * the chord's own; null is none. `onShift` gets -1 or 1.
- */
-export default function ShapeControls({
-  chord,
-  inversion = 'bass' in chord ? null : chord.inversion,
-  spread = chord.spread,
+/** How a chord lies on the keys. It has so many `inversions`, root position included. */
+function ShapeControls({
+  inversion,
+  inversions,
+  spread,
+  octaveShift,
   hideInversion,
   hideSpread,
   onChange,
@@ -36,7 +35,7 @@ export default function ShapeControls({
             value,
             label: t(`inversion.${value}`),
             locked: locked('inversion', value),
-            disabled: value >= inversionCount(chord),
+            disabled: value >= inversions,
           }))}
           selected={inversion}
           onSelect={(value) => onChange({ inversion: value })}
@@ -61,13 +60,15 @@ export default function ShapeControls({
         </AppText>
         <Stepper label={t('chord.octave')} locked={locked('octaveShift', 1)} onStep={onShift}>
           <AppText testID="octave" bold style={styles.value}>
-            {signed(chord.octaveShift)}
+            {signed(octaveShift)}
           </AppText>
         </Stepper>
       </View>
     </>
   );
 }
+
+export default memo(ShapeControls);
 
 const styles = StyleSheet.create({
   octave: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

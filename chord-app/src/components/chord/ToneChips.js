@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
@@ -8,8 +9,8 @@ import ChipGroup from '../ChipGroup';
 const toggled = (tones, tone) =>
   tones.includes(tone) ? tones.filter((each) => each !== tone) : [...tones, tone];
 
-/** Toggles for some `tones` of a chord's `field`, extensions or alterations. Conflicts are off. */
-export default function ToneChips({ field, tones, chord, onChange }) {
+/** Toggles for some `tones` of a `field`, given a chord's `extensions` and `alterations`. */
+function ToneChips({ field, tones, onChange, ...chord }) {
   const { t } = useTranslation();
   const locked = useLocks();
   const blocked = blockedTones(chord);
@@ -30,3 +31,5 @@ export default function ToneChips({ field, tones, chord, onChange }) {
     />
   );
 }
+
+export default memo(ToneChips);

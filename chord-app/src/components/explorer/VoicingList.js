@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
@@ -30,8 +30,6 @@ export default function VoicingList({
   const mixesBasses = rows.some(({ chord }) => bassOf(chord) !== bassOf(rows[0].chord));
   const items = [...rows, ...lockedRanks];
 
-  // New rows are drawn in two goes: those in view at once, and the rest in the background.
-  const isSettled = useDeferredValue(rows) === rows;
   const list = useRef(null);
   const onViewableItemsChanged = useReadyRows(rows);
   const scrolled = useRef(false);
@@ -63,7 +61,7 @@ export default function VoicingList({
     <FlatList
       ref={list}
       key={columns}
-      data={isSettled ? items : items.slice(0, linesInView * columns)}
+      data={items}
       numColumns={columns}
       keyExtractor={(_, index) => `${index}`}
       renderItem={renderRow}

@@ -1,3 +1,4 @@
+import { DURATION_BEATS } from '../../limits.js';
 import { notationIn } from '../symbol/notations.js';
 import { parseChord } from '../symbol/readSymbol.js';
 import { symbolProblem } from '../symbol/symbolProblem.js';
@@ -8,7 +9,6 @@ import { writeOut } from './repeats.js';
 import { readSheet } from './sheet.js';
 
 export const MAX_CHART_LENGTH = 10000;
-const MAX_STEP_BEATS = 16;
 
 /**
  * What a chart says. Lines count from 1.
@@ -29,7 +29,7 @@ function stepsOf(bars, notation) {
   for (const { item, beats } of bars.flat()) {
     const last = steps.at(-1);
     if (item.type !== 'hold') symbol = item.type === 'chord' ? item.text : null;
-    if (item.type === 'hold' && last && last.durationBeats + beats <= MAX_STEP_BEATS) {
+    if (item.type === 'hold' && last && last.durationBeats + beats <= DURATION_BEATS.max) {
       last.durationBeats += beats;
     } else steps.push({ chord: parseChord(symbol, { notation }), durationBeats: beats });
   }
@@ -63,8 +63,10 @@ function read(text, beatsPerBar, preferred) {
  */
 export function parseChart(text, beatsPerBar = 4, options = {}) {
   if (typeof text !== 'string') throw new TypeError('Invalid chart: expected a string');
-  if (!Number.isInteger(beatsPerBar) || beatsPerBar < 1 || beatsPerBar > MAX_STEP_BEATS) {
-    throw new RangeError(`Invalid beatsPerBar: expected a whole number up to ${MAX_STEP_BEATS}`);
+  if (!Number.isInteger(beatsPerBar) || beatsPerBar < 1 || beatsPerBar > DURATION_BEATS.max) {
+    throw new RangeError(
+      `Invalid beatsPerBar: expected a whole number up to ${DURATION_BEATS.max}`
+    );
   }
   try {
     return read(text, beatsPerBar, notationIn(options));
