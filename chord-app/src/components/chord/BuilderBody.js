@@ -12,8 +12,6 @@ import Keyboard61 from './Keyboard61';
 
 /** The `current` chord: its controls, which scroll, over its symbol and keys, which stay in view. */
 function BuilderBody({ current, onChange, onShift, onPlay, onEditNotes }) {
-  const { t } = useTranslation();
-  const locked = useLocks();
   const { chord, voicing, isPicked, family } = current;
   return (
     <>
@@ -26,13 +24,7 @@ function BuilderBody({ current, onChange, onShift, onPlay, onEditNotes }) {
         />
       </ScrollView>
       <ChordReadout chord={chord} voicing={voicing} onPlay={onPlay}>
-        <Button
-          iconOnly
-          icon={Pencil}
-          label={t('notes.edit')}
-          locked={locked('editNotes')}
-          onPress={onEditNotes}
-        />
+        <EditButton onPress={onEditNotes} />
       </ChordReadout>
       <Keyboard61 chord={chord} voicing={voicing} />
     </>
@@ -40,6 +32,20 @@ function BuilderBody({ current, onChange, onShift, onPlay, onEditNotes }) {
 }
 
 export default memo(BuilderBody);
+
+const EditButton = memo(function EditButton({ onPress }) {
+  const { t } = useTranslation();
+  const locked = useLocks();
+  return (
+    <Button
+      iconOnly
+      icon={Pencil}
+      label={t('notes.edit')}
+      locked={locked('editNotes')}
+      onPress={onPress}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },

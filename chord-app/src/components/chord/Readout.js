@@ -1,11 +1,12 @@
 import Play from 'lucide-react-native/icons/play';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACE } from '../../constants/tokens';
 import { playChord, prepareChord } from '../../stores/playbackStore';
 import { useScreenShape } from '../../utils/useScreenShape';
+import { useStableCallback } from '../../utils/useStableCallback';
 import { useStrike } from '../../utils/useStrike';
 import { wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
@@ -19,9 +20,8 @@ function titleSize({ length }, tall) {
 
 /** The bar over the keys: a `title`, the `names` of some `notes`, and a button that plays them. */
 export default function Readout({ title, names, remarks, notes, onPlay, children }) {
-  const { t } = useTranslation();
   const { tall } = useScreenShape();
-  const strike = useStrike(onPlay ?? (() => playChord(notes)));
+  const play = useStableCallback(onPlay ?? (() => playChord(notes)));
   useEffect(() => {
     if (notes.length > 0) prepareChord(notes);
   }, [notes]);
@@ -45,19 +45,26 @@ export default function Readout({ title, names, remarks, notes, onPlay, children
           )}
         </View>
       </View>
-      <Button
-        iconOnly
-        kind="play"
-        icon={Play}
-        label={t('common.play')}
-        disabled={notes.length === 0}
-        {...strike}
-        style={styles.play}
-      />
+      <PlayButton disabled={notes.length === 0} onPlay={play} />
       {children}
     </View>
   );
 }
+
+const PlayButton = memo(function PlayButton({ disabled, onPlay }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      iconOnly
+      kind="play"
+      icon={Play}
+      label={t('common.play')}
+      disabled={disabled}
+      {...useStrike(onPlay)}
+      style={styles.play}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   readout: {

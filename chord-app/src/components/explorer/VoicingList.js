@@ -67,7 +67,8 @@ export default function VoicingList({
       renderItem={renderRow}
       initialNumToRender={linesInView}
       maxToRenderPerBatch={2}
-      windowSize={5}
+      // A change of family redraws every row that is kept, so few are kept out of view.
+      windowSize={2}
       onViewableItemsChanged={onViewableItemsChanged}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       contentContainerStyle={styles.list}
