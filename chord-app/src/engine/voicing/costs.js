@@ -40,6 +40,7 @@ export const WEIGHTS = {
   topLeap: 0.75, // for each semitone by which the top voice moves past a tone
   unresolvedSeventh: 4,
   restlessRepeat: 250,
+  secondRate: 8, // nearest leading passes over a row that costs this much more than the best
   // In finding the local key, where 1 is a chord tone from outside it
   keyChange: 1.25,
   borrowedTone: 0.6, // a tension, a dominant's third, or a minor tonic's raised 6 or 7
@@ -107,6 +108,12 @@ export function changeCostBetween(fromPool, toPool) {
     }
     return cost;
   };
+}
+
+/** The rows that are good enough for a leading which looks at movement alone. */
+export function firstRate(rows) {
+  const least = Math.min(...rows.map(({ cost }) => cost));
+  return rows.filter(({ cost }) => cost <= least + WEIGHTS.secondRate);
 }
 
 export const byCost = (a, b) => a.cost - b.cost || compareNotes(a.notes, b.notes);

@@ -67,6 +67,12 @@ const CASES = [
     { family: 'rootless', autoInversions: true },
     '44 54 58 60 65 / 43 55 60 64 / 43 55 60 64 / 43 55 60 64 / 44 53 60 62 64',
   ],
+  [
+    'secondRate',
+    'C G Am F',
+    { family: 'pop', leading: 'nearest' },
+    '48 60 64 67 / 43 59 62 67 / 45 57 60 64 69 / 41 57 60 65 69',
+  ],
   ['keyChange', 'Cmaj7 Em7', { family: 'rootless' }, '36 52 55 59 62 / 40 55 57 59 62'],
   [
     'borrowedTone',

@@ -3,7 +3,7 @@ import { DEGREES, HIGHEST_NOTE, isTension, pitchClass } from '../theory/degrees.
 import { harmonyOf, inversionCount } from '../theory/harmony.js';
 import { askFor } from './asks.js';
 import { paletteOf } from './colour/palette.js';
-import { inversionCost } from './costs.js';
+import { firstRate, inversionCost } from './costs.js';
 import { FAMILY_TABLE, familyFor, lastResort, ownRows } from './families/index.js';
 import { choosesInversion, isPinned } from './pins.js';
 import { clearestRows, MAX_ROWS } from './rows.js';
@@ -72,7 +72,9 @@ function gather(chord, topNote, context, options, inverts) {
   const rows = own.length > 0 ? own : lastResort(family, asks[0]).slice(0, SMOOTH_ROWS);
   // Only a melody under the lowest bass leaves nothing.
   if (rows.length === 0) return gather(chord, null, context, options, inverts);
-  return createPool(chord, clearestRows(rows), rows[0]);
+  const takesAny = options.leading === 'smooth' || FAMILY_TABLE[family].ranksByOrder;
+  const clear = clearestRows(rows);
+  return createPool(chord, takesAny ? clear : firstRate(clear), rows[0]);
 }
 
 /** A step's melody note; null if it has none, or one that is off the keyboard. */

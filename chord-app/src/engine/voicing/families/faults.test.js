@@ -5,6 +5,7 @@ import {
   describeSteps,
   FAMILIES,
   inFamily,
+  LEADINGS,
   leadVoices,
   listVoicings,
   noteDegrees,
@@ -97,6 +98,14 @@ test('rootless plays alt with four notes, but every ninth that is spelled out', 
 
 test('a shell may be 1-7 or 1-3', () => {
   expect(listed('C7', { family: 'shell' })).toEqual(['48 52 58', '48 58 64', '48 58', '48 52']);
+});
+
+test.each(LEADINGS)('%s leading keeps both guide tones in a shell', (leading) => {
+  for (const song of inEveryKey('Dm7 G7 Cmaj7')) {
+    expect(leadVoices(song, { family: 'shell', leading }).map((notes) => notes.length)).toEqual([
+      3, 3, 3,
+    ]);
+  }
 });
 
 describe.each(['twoHand', 'rootless'])('%s', (family) => {

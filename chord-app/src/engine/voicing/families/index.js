@@ -23,6 +23,7 @@ import { UPPER_STRUCTURE } from './upperStructure.js';
  * @property {function} [layout] How it plays some notes: the `split` between the hands, and their
  *   `form` or upper `triad`.
  * @property {string} [colour] Its own, if that is not plain.
+ * @property {boolean} [ranksByOrder] Whether nearest leading may take any row, whatever it costs.
  * @property {boolean} [drifts] Whether its register is wherever the chords take it.
  * @property {boolean} [inverts] Whether it needs inversions to move smoothly.
  */

@@ -125,6 +125,7 @@ export const STANDARD = {
     const isJustUnder = (top) => top < ask.topNote && top >= ask.topNote - 12;
     return rowsUnderMelody(inEveryOctave(withHome(rowsFor(ask)), isJustUnder), ask, MAX_ROWS);
   },
+  ranksByOrder: true,
   drifts: true,
   smoothRows: 12,
   // The octave below frees the bass, and keeps the register from drifting up.
