@@ -16,7 +16,7 @@ const expectKeys = (app, notes) => expect.poll(app.litKeys).toEqual(notes);
 test('the lines show held and moving notes, the hands and a rest, and say so', async ({ app }) => {
   const voicing = { ...PRESETS.solo, family: 'shell' };
   await openSong(app, { chart: 'Dm7 G7 N.C. Cmaj7', voicing });
-  const [, g7, rest, afterRest] = await app.voices.all();
+  const [, g7, rest, afterRest] = [0, 1, 2, 3].map((index) => app.voices.nth(index));
   await expect(g7).toHaveAccessibleName(
     'Bar 2, G7. left hand: G2 down 7 semitones. right hand: F3 held, B3 down 1 semitone'
   );

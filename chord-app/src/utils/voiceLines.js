@@ -3,7 +3,7 @@
 
 // The heads of notes, each for scales of at least so many points a semitone. The last has no name.
 const HEADS = [
-  { from: 5, width: 23, height: 15, fontSize: 11 },
+  { from: 6.5, width: 23, height: 15, fontSize: 11 },
   { from: 1.9, width: 19, height: 11, fontSize: 9 },
   { from: -Infinity, width: 6, height: 4 },
 ];

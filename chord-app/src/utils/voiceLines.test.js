@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { movement } from '../engine';
 import { heightOf, noteHeads, voicePairs } from './voiceLines';
 
-const SCALE = { low: 48, high: 72, height: 144 };
+const SCALE = { low: 48, high: 72, height: 192 };
 const voicing = fc
   .uniqueArray(fc.integer({ min: 36, max: 96 }), { minLength: 1, maxLength: 10 })
   .map((notes) => notes.sort((a, b) => a - b));
@@ -23,6 +23,6 @@ test('the lines join every note, and add up to the movement that the engine coun
 });
 
 test('pitch runs upwards, and close notes stand side by side', () => {
-  expect([48, 60, 72].map((note) => heightOf(note, SCALE))).toEqual([132, 72, 12]);
+  expect([48, 60, 72].map((note) => heightOf(note, SCALE))).toEqual([180, 96, 12]);
   expect(noteHeads([48, 60, 62, 64, 72], SCALE).map(({ x }) => x)).toEqual([0, -12, 12, -12, 0]);
 });
