@@ -39,12 +39,11 @@ export default function DesignerScreen({ navigation, route }) {
   // What is unfolded: 'typing', 'voicing', 'rhythm' or nothing.
   const [tool, setTool] = useState(null);
   const [editing, setEditing] = useState(false);
-  const progression = useProgression(id, ({ progression: { updatedAt, ...fields } }) => fields);
   const empty = useProgression(id, ({ steps }) => steps.length === 0);
   useEffect(() => navigation.addListener('beforeRemove', () => stopSound()), [navigation]);
   useEffect(() => () => chooseStep(null), [id]);
   // Another browser window may delete the progression.
-  const gone = !progression;
+  const gone = empty === undefined;
   useEffect(() => {
     if (gone) navigation.popToTop();
   }, [gone, navigation]);
@@ -71,7 +70,7 @@ export default function DesignerScreen({ navigation, route }) {
   if (editing) room = above > 0 ? { height: above } : styles.cardsOnly;
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <DesignerPage progression={progression} empty={empty} onBack={navigation.goBack}>
+      <DesignerPage id={id} empty={empty} onBack={navigation.goBack}>
         {locked && !editing && <ReadOnlyBanner />}
         <Timeline
           id={id}
@@ -84,13 +83,7 @@ export default function DesignerScreen({ navigation, route }) {
           style={[styles.timeline, room]}
         />
         {!editing && (
-          <DesignerControls
-            progression={progression}
-            empty={empty}
-            locked={locked}
-            tool={tool}
-            onTool={unfold}
-          />
+          <DesignerControls id={id} empty={empty} locked={locked} tool={tool} onTool={unfold} />
         )}
       </DesignerPage>
       {editing && (

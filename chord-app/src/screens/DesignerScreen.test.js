@@ -61,7 +61,7 @@ test('the key control transposes every chord', async () => {
 
 test('a swipe up deletes a card, and Undo returns it to its place', async () => {
   act(() =>
-    fireGestureHandler(getByGestureTestId('swipe-cadence1'), [
+    fireGestureHandler(getByGestureTestId('swipe-1'), [
       { state: State.BEGAN, translationY: 0 },
       { state: State.ACTIVE, translationY: -20 },
       { state: State.END, translationY: -80 },

@@ -1,7 +1,9 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { READING_WIDTH, SPACE } from '../../constants/tokens';
 import { changeProgression, choosePreset } from '../../stores/progressionsStore';
+import { useFields } from '../../stores/voicedSteps';
 import ReadingColumn from '../ReadingColumn';
 import PlayheadKeyboard from './PlayheadKeyboard';
 import PresetChips from './PresetChips';
@@ -13,9 +15,10 @@ import VoicingControls from './VoicingControls';
 const PANELS = { voicing: VoicingControls, rhythm: RhythmControls };
 
 /** All that lies under the timeline. An open `tool`, or typing, takes the keyboard's room. */
-export default function DesignerControls({ progression, empty, locked, tool, onTool }) {
-  const { id, voicing } = progression;
-  const change = (changes) => changeProgression(id, changes);
+export default function DesignerControls({ id, empty, locked, tool, onTool }) {
+  const progression = useFields(id);
+  const { voicing, beatsPerBar, loop, metronome } = progression;
+  const change = useCallback((changes) => changeProgression(id, changes), [id]);
   const Panel = PANELS[tool];
   return (
     <>
@@ -33,7 +36,15 @@ export default function DesignerControls({ progression, empty, locked, tool, onT
         </ReadingColumn>
       )}
       {!tool && !empty && <PlayheadKeyboard id={id} />}
-      <TransportBar progression={progression} empty={empty} locked={locked} onChange={change} />
+      <TransportBar
+        id={id}
+        beatsPerBar={beatsPerBar}
+        loop={loop}
+        metronome={metronome}
+        empty={empty}
+        locked={locked}
+        onChange={change}
+      />
     </>
   );
 }

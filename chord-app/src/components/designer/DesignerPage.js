@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACE } from '../../constants/tokens';
 import { passGate, useLocks } from '../../stores/gate';
 import { exportProgression } from '../../stores/midiExport';
+import { useProgression } from '../../stores/voicedSteps';
 import { useScreenShape } from '../../utils/useScreenShape';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -15,10 +16,11 @@ import RenameDialog from '../progressions/RenameDialog';
 import Tappable from '../Tappable';
 
 /** The Designer's frame: the progression's name, which renames it, and the export. */
-export default function DesignerPage({ progression, empty, onBack, children }) {
+export default function DesignerPage({ id, empty, onBack, children }) {
   const { t } = useTranslation();
   const { wide } = useScreenShape();
   const locked = useLocks();
+  const progression = useProgression(id, ({ progression: { name } }) => ({ id, name }));
   const [renaming, setRenaming] = useState(false);
   const title = (
     <Tappable
@@ -49,7 +51,7 @@ export default function DesignerPage({ progression, empty, onBack, children }) {
       accessibilityHint={empty ? t('designer.addFirst') : undefined}
       locked={locked('exportMidi')}
       disabled={empty}
-      onPress={() => exportProgression(progression.id)}
+      onPress={() => exportProgression(id)}
     />
   );
   return (

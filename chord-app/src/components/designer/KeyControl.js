@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,12 +9,16 @@ import { useProgression } from '../../stores/voicedSteps';
 import AppText from '../AppText';
 import Stepper from '../Stepper';
 
+function keyName({ steps }) {
+  const tonic = tonicOf(steps);
+  return tonic && chordSymbol(tonic);
+}
+
 /** The progression's likeliest key, between buttons that move it by a semitone. */
-export default function KeyControl({ id, locked }) {
+function KeyControl({ id, locked }) {
   const { t } = useTranslation();
-  const steps = useProgression(id, (record) => record.steps);
-  const tonic = useMemo(() => steps && tonicOf(steps), [steps]);
-  if (!tonic) return null;
+  const key = useProgression(id, keyName);
+  if (!key) return null;
   return (
     <Stepper
       label={t('designer.key')}
@@ -33,12 +37,14 @@ export default function KeyControl({ id, locked }) {
           bold
           maxFontSizeMultiplier={1.15}
         >
-          {chordSymbol(tonic)}
+          {key}
         </AppText>
       </View>
     </Stepper>
   );
 }
+
+export default memo(KeyControl);
 
 const styles = StyleSheet.create({
   value: { minWidth: SPACE.xxl, marginHorizontal: -SPACE.xs, alignItems: 'center' },

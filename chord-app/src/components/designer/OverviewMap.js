@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
 
 import { COLORS, FONTS, TOUCH_TARGET } from '../../constants/tokens';
-import { placesOf, useProgression } from '../../stores/voicedSteps';
+import { noteRange, placesOf, useProgression } from '../../stores/voicedSteps';
+import { Path, Svg, Text } from '../base/drawing';
 
 const BAND = { top: 17, height: 24 };
 const MIN_LABEL_GAP = 36;
@@ -11,9 +11,7 @@ const LABEL_WIDTH = 20;
 const LABEL = { y: 12, fill: COLORS.muted, fontFamily: FONTS.regular, fontSize: 11 };
 
 /** A block for each step, from its lowest note to its highest. */
-function outline(voicings, stepWidth) {
-  const notes = voicings.flat();
-  const [low, high] = [Math.min(...notes), Math.max(...notes)];
+function outline(voicings, [low, high], stepWidth) {
   const y = (note) => Math.round(BAND.top + (BAND.height * (high - note)) / (high - low + 1));
   const block = (each, index) =>
     each.length > 0
@@ -38,9 +36,10 @@ function barLabels(places, width) {
 
 /** The overview's picture: the shape of the voicings, under bar numbers. */
 function OverviewMap({ id, width }) {
-  const { voicings, places } = useProgression(id, (record) => ({
+  const { voicings, places, range } = useProgression(id, (record) => ({
     voicings: record.voicings,
     places: placesOf(record),
+    range: noteRange(record),
   }));
   const stepWidth = width / voicings.length;
   const labels = barLabels(places, width);
@@ -48,7 +47,7 @@ function OverviewMap({ id, width }) {
     <Svg aria-hidden width={width} height={TOUCH_TARGET} style={styles.map}>
       <Path d={labels.map(({ x }) => `M${x} 0V${TOUCH_TARGET}`).join('')} stroke={COLORS.control} />
       <Path
-        d={outline(voicings, stepWidth)}
+        d={outline(voicings, range, stepWidth)}
         stroke={COLORS.muted}
         strokeOpacity={0.5}
         strokeWidth={stepWidth > 3 ? stepWidth - 1.5 : stepWidth}

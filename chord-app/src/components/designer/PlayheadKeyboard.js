@@ -2,17 +2,14 @@ import { memo } from 'react';
 
 import { useChosenStep } from '../../stores/chosenStep';
 import { usePlaybackStore } from '../../stores/playbackStore';
-import { useProgression, useStep, voicedSteps } from '../../stores/voicedSteps';
-import { rangeOf } from '../../utils/keyLayout';
+import { noteRange, useProgression, useStep, voicedSteps } from '../../stores/voicedSteps';
 import Keyboard61 from '../chord/Keyboard61';
 
 /** The keys that sound, or when stopped those of the chosen step, or of the first. */
 function PlayheadKeyboard({ id }) {
   const playing = usePlaybackStore((state) => state.playingId === id);
   const sounding = usePlaybackStore((state) => state.sounding);
-  const range = useProgression(id, (record) =>
-    rangeOf(voicedSteps(record).map((each) => each.voicing))
-  );
+  const range = useProgression(id, noteRange);
   const first = useProgression(id, (record) => voicedSteps(record)[0]);
   const chosen = useStep(id, useChosenStep(), ({ voiced }) => voiced);
   const shown = playing ? sounding : (chosen ?? first);

@@ -1,14 +1,14 @@
 import Pin from 'lucide-react-native/icons/pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SPACE } from '../../constants/tokens';
 import { chordSymbol } from '../../engine';
 import { useIsChosen } from '../../stores/chosenStep';
 import { usePlaybackStore } from '../../stores/playbackStore';
-import { useStep } from '../../stores/voicedSteps';
+import { useStepAt } from '../../stores/voicedSteps';
+import { usePhrases } from '../../utils/usePhrases';
 import { nameWithOctave, wrappable } from '../../utils/voicingText';
 import AppText from '../AppText';
 import Tappable from '../Tappable';
@@ -20,6 +20,7 @@ const MAX_SCALE = 1.1;
 const symbolSize = ({ length }) => (length > 6 ? 'caption' : length > 5 ? 'small' : 'body');
 
 const faceOf = ({ step, voiced, bar, beat }) => ({
+  id: step.id,
   symbol: chordSymbol(voiced.chord),
   isRest: step.chord === null,
   beats: step.durationBeats,
@@ -31,12 +32,13 @@ const faceOf = ({ step, voiced, bar, beat }) => ({
   topName: voiced.chord && step.topNote && nameWithOctave(voiced.chord, step.topNote),
 });
 
-/** One step of the timeline. It follows its own edits. */
-function StepCard({ progressionId, id, onOpen, onLift }) {
-  const { t } = useTranslation();
+/** One step of the timeline. */
+function StepCard({ progressionId, index, onOpen, onLift }) {
+  const t = usePhrases();
+  const face = useStepAt(progressionId, index, faceOf);
+  const id = face?.id;
   const playing = usePlaybackStore((state) => state.stepId === id);
   const chosen = useIsChosen(id);
-  const face = useStep(progressionId, id, faceOf);
   if (!face) return null;
 
   const { symbol, isRest, beats, bar, startsBar, moved, pinned, missed, topName } = face;
@@ -94,7 +96,7 @@ function StepCard({ progressionId, id, onOpen, onLift }) {
         color={ink(isRest ? 'muted' : 'text')}
         music
         bold={symbol.length <= 16}
-        numberOfLines={2}
+        {...(symbol.length > 9 && { numberOfLines: 2 })}
         maxFontSizeMultiplier={MAX_SCALE}
         style={styles.centred}
       >

@@ -3,23 +3,26 @@ import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { passGate } from '../../stores/gate';
+import { recordOf } from '../../stores/progressionsStore';
 import { deleteStep } from '../../stores/stepEdits';
 import { useStableCallback } from '../../utils/useStableCallback';
 import StepCard from './StepCard';
 import SwipeAway from './SwipeAway';
 import VoiceColumn from './VoiceColumn';
 
-/** A card with its gestures, over its notes. Without a `scale` there is no room for the notes. */
-function StepCell({ progressionId, id, width, scale, listPan, lifted, onOpen }) {
+/** A place in the timeline: a card with its gestures, over its notes. Both follow their own edits. */
+function StepCell({ progressionId, index, width, listPan, lifted, onOpen }) {
   const drag = useReorderableDrag();
   const lift = useStableCallback(() => passGate('editProgressions') && drag());
-  const remove = useStableCallback(() => deleteStep(progressionId, id));
+  const remove = useStableCallback(() =>
+    deleteStep(progressionId, recordOf(progressionId).steps[index]?.id)
+  );
   return (
     <View style={{ width }}>
-      <SwipeAway id={id} listPan={listPan} lifted={lifted} onSwipe={remove}>
-        <StepCard progressionId={progressionId} id={id} onOpen={onOpen} onLift={lift} />
+      <SwipeAway id={index} listPan={listPan} lifted={lifted} onSwipe={remove}>
+        <StepCard progressionId={progressionId} index={index} onOpen={onOpen} onLift={lift} />
       </SwipeAway>
-      {scale && <VoiceColumn progressionId={progressionId} id={id} scale={scale} width={width} />}
+      <VoiceColumn progressionId={progressionId} index={index} width={width} />
     </View>
   );
 }

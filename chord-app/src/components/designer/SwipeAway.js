@@ -22,8 +22,10 @@ export default function SwipeAway({ id, listPan, lifted, onSwipe, children }) {
         })
         .onEnd(({ translationY }, success) => {
           // A card lifted for reordering must not be deleted by drifting upwards.
-          if (success && !lifted.get() && translationY < -DELETE_DISTANCE) scheduleOnRN(onSwipe);
-          y.set(withTiming(0));
+          const isGone = success && !lifted.get() && translationY < -DELETE_DISTANCE;
+          if (isGone) scheduleOnRN(onSwipe);
+          // The next step's card takes this place at once.
+          y.set(isGone ? 0 : withTiming(0));
         }),
     [id, lifted, listPan, onSwipe, y]
   );

@@ -32,7 +32,7 @@ export default function Timeline({
   const count = useProgression(id, ({ steps }) => steps.length);
   const scrollX = useSharedValue(0);
   const viewWidth = width - left - right - GUTTER;
-  const view = { cellWidth: cellWidthFor(count, viewWidth, wide), viewWidth, scrollX };
+  const view = { count, cellWidth: cellWidthFor(count, viewWidth, wide), viewWidth, scrollX };
 
   const field = (
     <ChartField
@@ -65,7 +65,7 @@ export default function Timeline({
   return (
     <View style={style}>
       <View style={styles.top}>
-        <Overview id={id} count={count} {...view} />
+        <Overview id={id} {...view} />
         <Button
           iconOnly
           kind={typing ? 'primary' : 'plain'}

@@ -2,6 +2,7 @@ import Metronome from 'lucide-react-native/icons/metronome';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Square from 'lucide-react-native/icons/square';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +15,7 @@ import UndoButtons from './UndoButtons';
 
 const TOGGLE_ICONS = { loop: Repeat, metronome: Metronome };
 
-export default function TransportBar({ progression, empty, locked, onChange }) {
-  const { id, beatsPerBar } = progression;
+function TransportBar({ id, beatsPerBar, empty, locked, onChange, ...toggles }) {
   const { t } = useTranslation();
   const playing = usePlaybackStore((state) => state.playingId === id);
   return (
@@ -38,17 +38,19 @@ export default function TransportBar({ progression, empty, locked, onChange }) {
           key={field}
           iconOnly
           role="switch"
-          aria-checked={progression[field]}
-          kind={progression[field] ? 'play' : 'transport'}
+          aria-checked={toggles[field]}
+          kind={toggles[field] ? 'play' : 'transport'}
           icon={icon}
           label={t(`designer.${field}`)}
           locked={locked}
-          onPress={() => onChange({ [field]: !progression[field] })}
+          onPress={() => onChange({ [field]: !toggles[field] })}
         />
       ))}
     </View>
   );
 }
+
+export default memo(TransportBar);
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,19 +1,21 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../../constants/tokens';
 import { chooseStep, useIsChosen } from '../../stores/chosenStep';
 import { useLocks } from '../../stores/gate';
 import { auditionStep, usePlaybackStore } from '../../stores/playbackStore';
-import { useStep, voicedSteps } from '../../stores/voicedSteps';
+import { useStepAt, voicedSteps } from '../../stores/voicedSteps';
+import { usePhrases } from '../../utils/usePhrases';
 import { voiceLinesText } from '../../utils/voiceLinesText';
 import Tappable from '../Tappable';
+import { ScaleContext } from './PitchScale';
 import VoiceLines from './VoiceLines';
 
 const NO_NOTES = [];
 
 const notesOf = ({ step, voiced, index, bar }, record) => ({
+  id: step.id,
   bar,
   chord: voiced.chord,
   voicing: voiced.voicing,
@@ -23,13 +25,15 @@ const notesOf = ({ step, voiced, index, bar }, record) => ({
 });
 
 /** A step's share of the voice lines. A tap chooses the step and sounds it. */
-function VoiceColumn({ progressionId, id, scale, width }) {
-  const { t } = useTranslation();
+function VoiceColumn({ progressionId, index, width }) {
+  const scale = use(ScaleContext);
+  const t = usePhrases();
   const showHands = !useLocks()('handsAndDegrees');
+  const notes = useStepAt(progressionId, index, notesOf);
+  const id = notes?.id;
   const playing = usePlaybackStore((state) => state.stepId === id);
   const chosen = useIsChosen(id);
-  const notes = useStep(progressionId, id, notesOf);
-  if (!notes) return null;
+  if (!notes || !scale) return null;
   const hear = () => {
     chooseStep(id);
     auditionStep(progressionId, id);

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
 
 import { COLORS, FONTS, HAND_COLORS } from '../../constants/tokens';
 import { shortName } from '../../engine';
 import { headPath, headSize, noteHeads, voicePairs } from '../../utils/voiceLines';
+import { Path, Svg, Text } from '../base/drawing';
 
 // The hands differ in shape as well as colour.
 const PARTS = {

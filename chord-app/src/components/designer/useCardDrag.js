@@ -6,9 +6,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import FeedbackService from '../../services/FeedbackService';
 import { moveStep } from '../../stores/stepEdits';
 
-// In views: the one that shows, and half of one on each side.
-const WINDOW = 2;
-
 // The share of the view, at each side, in which a dragged card scrolls the list.
 const EDGE = 0.15;
 
@@ -27,12 +24,11 @@ function panToNearerEdge(viewWidth) {
   return pan;
 }
 
-/** The list's props for dragging a card, and `lifted`, which is true during a drag. */
+/** The list's props for dragging a card, whether one is `lifted`, and how far: `viewsDragged`. */
 export function useCardDrag(id, viewWidth, cellsInView) {
   const panGesture = useMemo(() => panToNearerEdge(viewWidth), [viewWidth]);
   const lifted = useSharedValue(false);
   const origin = useSharedValue(0);
-  // A dragged card is drawn by the cell that it left, so the list must draw that far back.
   const [viewsDragged, setViewsDragged] = useState(0);
 
   const onDragStart = useCallback(
@@ -57,11 +53,10 @@ export function useCardDrag(id, viewWidth, cellsInView) {
     },
     [id]
   );
-  const windowSize = WINDOW + 2 * viewsDragged;
   return {
     lifted,
     panGesture,
-    windowSize,
+    viewsDragged,
     autoscrollThreshold: EDGE,
     onDragStart,
     onIndexChange,
