@@ -1,3 +1,5 @@
+import { tapKey } from './keys.js';
+
 /** The step sheet of an `app`, as a user works it. */
 export function driveSheet(app) {
   const { words: w } = app;
@@ -11,13 +13,8 @@ export function driveSheet(app) {
     /** Shows 'chord', 'voicing', 'notes' or 'melody'. */
     show: (tab) => root.getByRole('tab', { name: w.step.tabs[tab] }).tap(),
 
-    /** Taps keys by MIDI number, low on each, where no black key covers a white one. */
     async tapKeys(...notes) {
-      for (const note of notes) {
-        const key = root.getByTestId(new RegExp(`^key-${note}(-lit)?$`));
-        const { width, height } = await key.boundingBox();
-        await key.tap({ position: { x: width / 2, y: height * 0.8 } });
-      }
+      for (const note of notes) await tapKey(app, note);
     },
 
     /** In Notes, moves the voicing's note at `index`, from the lowest, 'up' or 'down' an octave. */

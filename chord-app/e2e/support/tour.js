@@ -31,7 +31,7 @@ async function builder(app, visit, w, tap) {
   await tap(w.common.cancel);
 }
 
-async function explorer(app, visit, w, tap) {
+async function explorer(app, visit, w) {
   await app.tab('Explorer');
   await app.choice(w.family.rootless).tap();
   await visit('explorer');

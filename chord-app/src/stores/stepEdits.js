@@ -5,8 +5,9 @@ import { currentChord } from './chordStore';
 import { passGate } from './gate';
 import { newId, recordOf, saveProgression } from './progressionsStore';
 import { inSpelling, useSettingsStore } from './settingsStore';
-import { freed, inMelodyRange, overWrittenBass, pinned, underMelody } from './stepVoicing';
+import { freed, overWrittenBass, pinned, setByHand, underMelody } from './stepVoicing';
 import { showToast } from './toastStore';
+import { asPartOf } from './undoStore';
 import { voicedSteps } from './voicedSteps';
 
 // Edits to the steps of an open progression. Unless it says otherwise, each gives whether it did.
@@ -76,24 +77,33 @@ export function changeStep(id, stepId, changes) {
   return spliceSteps(id, index, 1, [step]);
 }
 
-export function changeStepChord(id, stepId, changes) {
-  const [step, voiced] = [stepOf(id, stepId), voicedOf(id, stepId)];
+function editStepChord(id, stepId, changes) {
+  const step = stepOf(id, stepId);
   const free = freed(step);
   const chord = passGate('editProgressions') && step.chord && tryEdit(free.chord, changes);
   if (!chord) return false;
-  if (!keepsVoicing(step.chord, chord, changes)) return changeStep(id, stepId, { ...free, chord });
-  // Under automatic inversions, root position is written already, and only a pin can insist on it.
-  if (changes.inversion === 0 && voiced.inversion !== 0) {
-    return changeStep(id, stepId, overWrittenBass(step, voiced, optionsOf(id)));
-  }
-  return changeStep(id, stepId, { chord: { ...chord, octaveShift: step.chord.octaveShift } });
+  const kept = { chord: { ...chord, octaveShift: step.chord.octaveShift } };
+  return changeStep(
+    id,
+    stepId,
+    keepsVoicing(step.chord, chord, changes) ? kept : { ...free, chord }
+  );
 }
+
+/** An edit by the Builder's controls. Under automatic inversions, only a pin can hold to Root. */
+export const changeStepChord = (id, stepId, changes) =>
+  asPartOf({}, () => {
+    if (!editStepChord(id, stepId, changes)) return false;
+    const voiced = voicedOf(id, stepId);
+    if (changes.inversion !== 0 || voiced.inversion === 0) return true;
+    return changeStep(id, stepId, overWrittenBass(stepOf(id, stepId), voiced, optionsOf(id)));
+  });
 
 /** Replaces a step's chord by a typed one, which is led afresh. A rest becomes that chord. */
 export function typeStepChord(id, stepId, typed) {
   // The symbol may have waited in its field while the step was deleted.
   const step = recordOf(id) && stepOf(id, stepId);
-  if (step?.chord) return changeStepChord(id, stepId, changesFromSymbol(typed));
+  if (step?.chord) return editStepChord(id, stepId, changesFromSymbol(typed));
   return Boolean(step) && changeStep(id, stepId, { chord: inSpelling(typed) });
 }
 
@@ -101,14 +111,13 @@ export function typeStepChord(id, stepId, typed) {
 export const pinStep = (id, stepId, row) =>
   changeStep(id, stepId, pinned(stepOf(id, stepId), row, optionsOf(id)));
 
-/** Pins notes that were set by hand, as `chord`. A melody note follows the highest of them. */
-export function setStepNotes(id, stepId, { chord, notes }) {
-  const [step, voiced] = [stepOf(id, stepId), voicedOf(id, stepId)];
-  const row = { chord, voicing: { notes }, family: voiced.family };
-  const follows = step.topNote === voiced.voicing.notes.at(-1) && inMelodyRange(notes.at(-1));
-  const topNote = follows ? notes.at(-1) : step.topNote;
-  return changeStep(id, stepId, { ...pinned(step, row, optionsOf(id)), topNote });
-}
+/** Pins `{ chord, notes }` that were set by hand. */
+export const setStepNotes = (id, stepId, edited) =>
+  changeStep(
+    id,
+    stepId,
+    setByHand(stepOf(id, stepId), voicedOf(id, stepId), edited, optionsOf(id))
+  );
 
 export const setTopNote = (id, stepId, topNote) =>
   changeStep(id, stepId, underMelody(stepOf(id, stepId), topNote));

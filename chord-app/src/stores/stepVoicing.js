@@ -46,6 +46,15 @@ export function pinned(step, { chord, voicing: { notes }, family = null }, optio
   };
 }
 
+/** The step pinned to `notes` in place of what is `voiced`. A melody note follows the highest. */
+export function setByHand(step, voiced, { chord, notes }, options) {
+  const follows = step.topNote === voiced.voicing.notes.at(-1) && inMelodyRange(notes.at(-1));
+  return {
+    ...pinned(step, { chord, voicing: { notes }, family: voiced.family }, options),
+    topNote: follows ? notes.at(-1) : step.topNote,
+  };
+}
+
 /** The step under a melody note, or under none. A pin stays only if it already ends on that note. */
 export function underMelody(step, topNote) {
   const agrees = topNote === null || step.voicingNotes?.at(-1) === topNote;

@@ -47,6 +47,17 @@ test('a new lowest note is written down, unless inversions are automatic', () =>
   expect([symbols(), voiced().pinned]).toEqual([['G7/A', 'G7/A'], true]);
 });
 
+test('under automatic inversions, Root takes one tap and one undo', () => {
+  voiceAs(INVERTING);
+  app.typeStepChord(ID, G7, parseChord('G7'));
+  expect([voiced().inversion > 0, voiced().pinned]).toEqual([true, false]);
+  app.changeStepChord(ID, G7, { inversion: 1 });
+  app.changeStepChord(ID, G7, { inversion: 0 });
+  expect([symbols(), voiced().pinned]).toEqual([['G7', 'G7'], true]);
+  app.undo(ID);
+  expect(symbols()).toEqual(['G7/B', 'G7/B']);
+});
+
 test('a melody note follows the highest note that is set by hand, while that can be one', () => {
   app.setTopNote(ID, G7, 74);
   setNotes('G7', [55, 65, 71, 77]);

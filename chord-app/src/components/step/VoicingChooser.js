@@ -67,7 +67,6 @@ export default function VoicingChooser(job) {
       {locked && <ReadOnlyBanner />}
       <VoicingList
         rows={rows}
-        lockedCount={0}
         shown={inUse}
         inUse={inUse}
         range={rangeOf(rows.map((row) => row.voicing))}
