@@ -32,8 +32,11 @@ export default function BuilderScreen({ navigation, route }) {
   const [editing, setEditing] = useState(false);
   useEffect(() => navigation.addListener('blur', () => setEditing(false)), [navigation]);
 
+  const typed = useTypedChord((chord) => {
+    setEditing(false);
+    return typeChord(chord);
+  }, current);
   // Whatever is tapped acts on a symbol that was typed without Enter.
-  const typed = useTypedChord(typeChord, current);
   const takeTyped = useStableCallback(typed.take);
   const handlers = {
     onChange: useStableCallback(typed.before(changeChord)),
@@ -62,6 +65,6 @@ export default function BuilderScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  field: { width: '48%', maxWidth: 280 },
+  field: { flexShrink: 0, width: '48%', maxWidth: 280 },
   error: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
 });

@@ -73,3 +73,35 @@ test('two taps on a tone undo each other, even before the chips have redrawn', a
   await act(async () => [1, 2].forEach(() => fireEvent.press(nine)));
   expect(textOf('symbol')).toEqual(['C']);
 });
+
+describe('editing notes', () => {
+  const tapKeys = (...notes) =>
+    act(async () => {
+      const keys = notes.map((note) => screen.getAllByTestId(new RegExp(`^key-${note}`))[0]);
+      keys.forEach((key) => fireEvent(key, 'accessibilityTap'));
+    });
+  beforeEach(async () => {
+    await launchApp({ pro: true });
+    await press('Edit notes');
+  });
+
+  test('counts every key that is tapped between two renders, and sounds the chord', async () => {
+    await tapKeys(60, 64, 67, 62, 65, 69, 72);
+    await settle(100);
+    expect([textOf('symbol'), litKeys()]).toEqual([['Dm7'], [62, 65, 69, 72]]);
+    expect(fakeAudio.audiblePlayers().length).toBeGreaterThan(0);
+  });
+
+  test('stops at ten notes, and at the end of the keyboard', async () => {
+    await tapKeys(72, 74, 76, 77, 79, 81, 95, 96);
+    expect([litKeys().length, litKeys().at(-1)]).toEqual([10, 95]);
+    expect(screen.getByText('Two hands hold at most 10 notes')).toBeOnTheScreen();
+    expect(control('Move the note up an octave')).toBeDisabled();
+  });
+
+  test('ends when a symbol is typed, even the one that was cleared', async () => {
+    await press('Clear');
+    await type('Type a chord', 'C');
+    expect([textOf('symbol'), litKeys()]).toEqual([['C'], [60, 64, 67]]);
+  });
+});

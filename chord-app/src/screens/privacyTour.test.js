@@ -9,13 +9,16 @@ const WAYS_OUT = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 const FREE_TOUR = [
   ...['E', 'Play', 'Explorer', 'Standard', 'Use E B G♯'],
-  ...['Progressions', 'Cadence', 'Play progression', 'Dm7, 4 beats', 'Done', 'Back'],
+  ...['Progressions', 'Cadence', 'Play progression', 'Dm7, 4 beats, bar 1', 'Done', 'Back'],
   ...['Settings', 'Sharps', 'Privacy', 'Back', 'Credits', 'Back'],
 ];
 const PRO_TOUR = [
   ...[
     '7',
     'More',
+    'Edit notes',
+    'Clear',
+    'Done',
     'Add to progression',
     'New',
     'Progressions',
@@ -23,7 +26,7 @@ const PRO_TOUR = [
     'Export MIDI',
     'Add chord',
   ],
-  ...['Explore voicings', 'Rootless', 'Back', 'Add to progression', 'Back'],
+  ...['Explore voicings', 'Rootless', 'Top note', 'Top note', 'Back', 'Add to progression', 'Back'],
   ...['Progressions', 'Rename: Cadence', 'Save', 'Delete: Progression 1', 'Delete'],
   ...['Builder', 'maj', ...FREE_TOUR],
 ];
