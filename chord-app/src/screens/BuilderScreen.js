@@ -41,7 +41,7 @@ export default function BuilderScreen({ navigation, route }) {
   const handlers = {
     onChange: useStableCallback(typed.before(changeChord)),
     onShift: useStableCallback(typed.before(shiftChord)),
-    onPlay: useStableCallback(() => takeTyped() && playChord(currentChord().voicing.notes)),
+    onPlay: useStableCallback(typed.before(() => playChord(currentChord().voicing.notes))),
     onEditNotes: useStableCallback(() => setEditing(takeTyped() && mayEditNotes())),
   };
 

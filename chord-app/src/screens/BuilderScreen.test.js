@@ -55,6 +55,7 @@ test('a session that will not start shows the banner, and the visuals go on', as
   expect(screen.getByText('Sound unavailable')).toBeOnTheScreen();
   expect(litKeys()).toEqual([62, 66, 69]);
   expect(warn).toHaveBeenCalledTimes(1);
+  fakeAudio.refusesSession = false;
 });
 
 test('root position, or a plain symbol, takes a slash bass away', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { parseChord, symbolProblem } from '../../engine';
 import { useSettingsStore } from '../../stores/settingsStore';
@@ -25,6 +26,7 @@ export function useTypedChord(onChord, current) {
     const isTaken = Boolean(chord && onChord(chord));
     const why = chord ? null : refusalText(t, text, symbolProblem(text, { notation }));
     setEntry(isTaken ? EMPTY : { text, error: why, refusal: { current, language } });
+    if (isTaken) Keyboard.dismiss();
     return isTaken;
   }
 
