@@ -78,6 +78,7 @@ export default function VoicingChooser(job) {
 
 const styles = StyleSheet.create({
   choices: {
+    alignItems: 'flex-start',
     flexDirection: 'row',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
