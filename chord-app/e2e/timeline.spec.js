@@ -56,7 +56,7 @@ test('in Waltz each bar stays a bar, and Undo and 4/4 bring the lengths back', a
   await app.unfold('Rhythm');
   await app.choice('Waltz').tap();
   await expectBeats(3, 1.5, 1.5, 3);
-  await expect(app.byId('card-bar')).toHaveText(['1', '2', '2', '3']);
+  await expect(app.cards.getByTestId('card-bar')).toHaveText(['1', '2', '2', '3']);
   await app.button('Undo last edit').tap();
   await expectBeats(4, 2, 2, 4);
   await app.button('Redo').tap();

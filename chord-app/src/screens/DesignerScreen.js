@@ -7,7 +7,7 @@ import DesignerControls from '../components/designer/DesignerControls';
 import DesignerPage from '../components/designer/DesignerPage';
 import { roomAboveSheet } from '../components/designer/sheetRoom';
 import StepSheet from '../components/designer/StepSheet';
-import Timeline from '../components/designer/Timeline';
+import StepsArea from '../components/designer/StepsArea';
 import { CARD_HEIGHT, OVERVIEW_HEIGHT, WANTED_HEIGHT } from '../components/designer/timelineLayout';
 import ReadOnlyBanner from '../components/progressions/ReadOnlyBanner';
 import { chooseStep, useChosenStep } from '../stores/chosenStep';
@@ -72,7 +72,7 @@ export default function DesignerScreen({ navigation, route }) {
     <GestureHandlerRootView style={styles.fill}>
       <DesignerPage id={id} empty={empty} onBack={navigation.goBack}>
         {locked && !editing && <ReadOnlyBanner />}
-        <Timeline
+        <StepsArea
           id={id}
           locked={locked}
           typing={tool === 'typing' && !editing}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, HAND_COLORS } from '../../constants/tokens';
-import { useLocks } from '../../stores/gate';
+import { useHandsAndDegrees } from '../../stores/handsAndDegrees';
 import { KEYBOARD_NOTES } from '../../utils/keyLayout';
 import { heightOf } from '../../utils/voiceLines';
 import AppText from '../AppText';
@@ -15,7 +15,7 @@ const C_NOTES = KEYBOARD_NOTES.filter((note) => note % 12 === 0);
 /** What stands still behind the voice lines: a rule at each C, and the colours of the hands. */
 function PitchGrid({ scale }) {
   const { t } = useTranslation();
-  const showHands = !useLocks()('handsAndDegrees');
+  const showHands = useHandsAndDegrees() !== null;
   const label = (text, color, top) => (
     <AppText
       key={text}

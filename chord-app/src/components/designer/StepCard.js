@@ -66,7 +66,7 @@ function StepCard({ progressionId, index, onOpen, onLift }) {
         playing && styles.playing,
       ]}
     >
-      <View style={styles.badges}>
+      <View aria-hidden style={styles.badges}>
         <AppText
           testID="card-bar"
           size="caption"

@@ -22,6 +22,8 @@ function StepStrip({ id, count, cellWidth, viewWidth, scrollX, editing, onOpen }
   const { touches, showAdded } = useFollow({ id, list, cellWidth, viewWidth, scrollX, editing });
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
 
+  // Half a view is ready on each side for scrolling, but not under the sheet, where edits matter more.
+  const viewsAhead = editing ? 0 : 0.5;
   const cellLayout = useCallback(
     (_, index) => ({ length: cellWidth, offset: cellWidth * index, index }),
     [cellWidth]
@@ -53,8 +55,8 @@ function StepStrip({ id, count, cellWidth, viewWidth, scrollX, editing, onOpen }
         renderItem={renderCell}
         getItemLayout={cellLayout}
         initialNumToRender={cellsInView}
-        // Half a view is drawn ahead on each side. A dragged card is drawn by the cell that it left.
-        windowSize={2 + 2 * viewsDragged}
+        // A dragged card is drawn by the cell that it left.
+        windowSize={1 + 2 * (viewsAhead + viewsDragged)}
         {...drag}
         onScroll={onScroll}
         onContentSizeChange={showAdded}

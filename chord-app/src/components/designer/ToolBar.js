@@ -39,12 +39,7 @@ export default function ToolBar({ progression, locked, open, onOpen }) {
             {label}
           </AppText>
           {roomy && (
-            <AppText
-              size="caption"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.15}
-              style={styles.centred}
-            >
+            <AppText aria-hidden size="caption" maxFontSizeMultiplier={1.15} style={styles.centred}>
               {summary}
             </AppText>
           )}

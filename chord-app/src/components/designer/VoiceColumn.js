@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../../constants/tokens';
 import { chooseStep, useIsChosen } from '../../stores/chosenStep';
-import { useLocks } from '../../stores/gate';
+import { useHandsAndDegrees } from '../../stores/handsAndDegrees';
 import { auditionStep, usePlaybackStore } from '../../stores/playbackStore';
 import { useStepAt, voicedSteps } from '../../stores/voicedSteps';
 import { usePhrases } from '../../utils/usePhrases';
@@ -28,8 +28,8 @@ const notesOf = ({ step, voiced, index, bar }, record) => ({
 function VoiceColumn({ progressionId, index, width }) {
   const scale = use(ScaleContext);
   const t = usePhrases();
-  const showHands = !useLocks()('handsAndDegrees');
   const notes = useStepAt(progressionId, index, notesOf);
+  const hands = useHandsAndDegrees(notes?.voicing)?.hands;
   const id = notes?.id;
   const playing = usePlaybackStore((state) => state.stepId === id);
   const chosen = useIsChosen(id);
@@ -41,11 +41,11 @@ function VoiceColumn({ progressionId, index, width }) {
   return (
     <Tappable
       testID="voices"
-      aria-label={voiceLinesText(t, { ...notes, showHands })}
+      aria-label={voiceLinesText(t, { ...notes, hands })}
       onPress={hear}
       style={[{ height: scale.height }, chosen && styles.chosen, playing && styles.playing]}
     >
-      {notes.voicing && <VoiceLines {...notes} scale={scale} width={width} showHands={showHands} />}
+      {notes.voicing && <VoiceLines {...notes} scale={scale} width={width} hands={hands} />}
     </Tappable>
   );
 }

@@ -26,14 +26,14 @@ const PIN_PADDING = 3;
  * One step's notes, and the lines that lead to them from the notes `before`. The picture starts at
  * the centre of the column before, so its own centre is at `width`.
  */
-function VoiceLines({ chord, voicing, before, pinned, melody, scale, width, showHands }) {
-  const { notes, hands } = voicing;
+function VoiceLines({ chord, voicing, before, pinned, melody, scale, width, hands }) {
+  const { notes } = voicing;
   const head = headSize(scale);
   const [headsBefore, heads] = [noteHeads(before, scale), noteHeads(notes, scale)];
   // Lines run level this far from a column's centre, which is clear of heads that stand abreast.
   const level = head.width;
   const partOf = (note) =>
-    note === melody ? 'melody' : showHands && hands.left.includes(note) ? 'left' : 'right';
+    note === melody ? 'melody' : hands?.left.includes(note) ? 'left' : 'right';
 
   const paths = { moving: {}, held: {}, heads: {} };
   const draw = (layer, note, path) =>

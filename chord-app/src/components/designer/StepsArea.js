@@ -16,7 +16,7 @@ import StepStrip from './StepStrip';
 import { cellWidthFor, GUTTER, OVERVIEW_HEIGHT } from './timelineLayout';
 
 /** The overview, the two ways to add chords, and the steps. An empty one always offers typing. */
-export default function Timeline({
+export default function StepsArea({
   id,
   locked,
   typing,
