@@ -17,13 +17,13 @@ test('the lines show held and moving notes, the hands and a rest, and say so', a
   const voicing = { ...PRESETS.solo, family: 'shell' };
   await openSong(app, { chart: 'Dm7 G7 N.C. Cmaj7', voicing });
   const [, g7, rest, afterRest] = [0, 1, 2, 3].map((index) => app.voices.nth(index));
-  await expect(g7).toHaveAccessibleName(
+  await expect(g7.getByRole('button')).toHaveAccessibleName(
     'Bar 2, G7. left hand: G2 down 7 semitones. right hand: F3 held, B3 down 1 semitone'
   );
   await expect(g7.locator('text')).toHaveText(['G', 'F', 'B']);
   await expect(g7.getByTestId('right-held')).toHaveCount(1);
   await expect(g7.getByTestId('left-held')).toHaveCount(0);
-  await expect(rest).toHaveAccessibleName('Bar 3, Rest');
+  await expect(rest.getByRole('button')).toHaveAccessibleName('Bar 3, Rest');
   await expect(rest.locator('path')).toHaveCount(0);
   await expect(afterRest.getByTestId(/held|moving/)).toHaveCount(0);
   await g7.tap();
@@ -56,7 +56,7 @@ test('in Waltz each bar stays a bar, and Undo and 4/4 bring the lengths back', a
   await app.unfold('Rhythm');
   await app.choice('Waltz').tap();
   await expectBeats(3, 1.5, 1.5, 3);
-  await expect(app.cards.getByTestId('card-bar')).toHaveText(['1', '2', '2', '3']);
+  await expect(app.page.getByTestId('card-bar')).toHaveText(['1', '2', '2', '3']);
   await app.button('Undo last edit').tap();
   await expectBeats(4, 2, 2, 4);
   await app.button('Redo').tap();

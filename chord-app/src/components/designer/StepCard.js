@@ -53,19 +53,42 @@ function StepCard({ progressionId, index, onOpen, onLift }) {
   ];
   const ink = (color) => (playing ? 'onBright' : color);
   return (
-    <Tappable
-      testID={playing ? 'card-playing' : 'card'}
-      aria-label={spoken.filter(Boolean).join(', ')}
-      delayLongPress={LONG_PRESS_MS}
-      onLongPress={onLift}
-      onPress={() => onOpen(id)}
-      style={[
-        styles.card,
-        isRest && styles.rest,
-        chosen && styles.chosen,
-        playing && styles.playing,
-      ]}
-    >
+    <>
+      <Tappable
+        testID={playing ? 'card-playing' : 'card'}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        delayLongPress={LONG_PRESS_MS}
+        onLongPress={onLift}
+        onPress={() => onOpen(id)}
+        style={[
+          styles.card,
+          isRest && styles.rest,
+          chosen && styles.chosen,
+          playing && styles.playing,
+        ]}
+      >
+        <AppText
+          testID="card-symbol"
+          size={symbolSize(symbol)}
+          color={ink(isRest ? 'muted' : 'text')}
+          music
+          bold={symbol.length <= 16}
+          {...(symbol.length > 9 && { numberOfLines: 2 })}
+          maxFontSizeMultiplier={MAX_SCALE}
+          style={styles.centred}
+        >
+          {wrappable(symbol)}
+        </AppText>
+        <AppText
+          size="caption"
+          color={ink('muted')}
+          maxFontSizeMultiplier={MAX_SCALE}
+          style={styles.centred}
+        >
+          {length}
+        </AppText>
+      </Tappable>
+      {/* Outside the button, whose name must begin with the words that it shows. */}
       <View aria-hidden style={styles.badges}>
         <AppText
           testID="card-bar"
@@ -90,27 +113,7 @@ function StepCard({ progressionId, index, onOpen, onLift }) {
           </AppText>
         )}
       </View>
-      <AppText
-        testID="card-symbol"
-        size={symbolSize(symbol)}
-        color={ink(isRest ? 'muted' : 'text')}
-        music
-        bold={symbol.length <= 16}
-        {...(symbol.length > 9 && { numberOfLines: 2 })}
-        maxFontSizeMultiplier={MAX_SCALE}
-        style={styles.centred}
-      >
-        {wrappable(symbol)}
-      </AppText>
-      <AppText
-        size="caption"
-        color={ink('muted')}
-        maxFontSizeMultiplier={MAX_SCALE}
-        style={styles.centred}
-      >
-        {length}
-      </AppText>
-    </Tappable>
+    </>
   );
 }
 
@@ -119,7 +122,7 @@ export default memo(StepCard);
 const styles = StyleSheet.create({
   card: {
     height: CARD_HEIGHT,
-    justifyContent: 'space-between',
+    paddingTop: SPACE.md,
     marginHorizontal: 1,
     borderRadius: RADIUS.sm,
     borderWidth: 1,
@@ -130,6 +133,16 @@ const styles = StyleSheet.create({
   chosen: { borderColor: COLORS.lilac },
   playing: { borderColor: COLORS.teal, backgroundColor: COLORS.teal },
   centred: { textAlign: 'center' },
-  badges: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: SPACE.xs },
+  badges: {
+    position: 'absolute',
+    top: 1,
+    left: 2,
+    right: 2,
+    pointerEvents: 'none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.xs,
+  },
   bar: { flexGrow: 1 },
 });

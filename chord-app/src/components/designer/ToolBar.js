@@ -21,31 +21,29 @@ export default function ToolBar({ progression, locked, open, onOpen }) {
     const isOpen = open === name;
     const Chevron = isOpen ? ChevronDown : ChevronUp;
     return (
-      <Tappable
-        aria-label={label}
-        accessibilityHint={summary}
-        aria-expanded={isOpen}
-        onPress={() => onOpen(isOpen ? null : name)}
-        style={[styles.tool, isOpen && styles.open]}
-      >
-        <View style={styles.words}>
-          <AppText
-            size="caption"
-            color="lilac"
-            bold
-            maxFontSizeMultiplier={1.15}
-            style={styles.centred}
-          >
+      <View style={styles.fill}>
+        <Tappable
+          aria-label={label}
+          aria-expanded={isOpen}
+          onPress={() => onOpen(isOpen ? null : name)}
+          style={[styles.tool, roomy && styles.overSummary, isOpen && styles.open]}
+        >
+          <AppText size="caption" color="lilac" bold maxFontSizeMultiplier={1.15}>
             {label}
           </AppText>
-          {roomy && (
-            <AppText aria-hidden size="caption" maxFontSizeMultiplier={1.15} style={styles.centred}>
-              {summary}
-            </AppText>
-          )}
-        </View>
-        {roomy && <Chevron size={16} color={COLORS.lilac} />}
-      </Tappable>
+          {roomy && <Chevron size={16} color={COLORS.lilac} />}
+        </Tappable>
+        {roomy && (
+          <AppText
+            size="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={styles.summary}
+          >
+            {summary}
+          </AppText>
+        )}
+      </View>
     );
   };
   return (
@@ -59,8 +57,8 @@ export default function ToolBar({ progression, locked, open, onOpen }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  fill: { flex: 1 },
   tool: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
@@ -69,6 +67,13 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
   },
   open: { borderColor: COLORS.lilac, backgroundColor: COLORS.panel },
-  words: { flexShrink: 1 },
-  centred: { textAlign: 'center' },
+  overSummary: { paddingBottom: SPACE.md },
+  summary: {
+    position: 'absolute',
+    left: 2,
+    right: 2,
+    bottom: 5,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
 });

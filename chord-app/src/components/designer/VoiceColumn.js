@@ -1,5 +1,5 @@
 import { memo, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/tokens';
 import { chooseStep, useIsChosen } from '../../stores/chosenStep';
@@ -39,14 +39,14 @@ function VoiceColumn({ progressionId, index, width }) {
     auditionStep(progressionId, id);
   };
   return (
-    <Tappable
-      testID="voices"
-      aria-label={voiceLinesText(t, { ...notes, hands })}
-      onPress={hear}
-      style={[{ height: scale.height }, chosen && styles.chosen, playing && styles.playing]}
-    >
+    <View testID="voices" style={[chosen && styles.chosen, playing && styles.playing]}>
+      <Tappable
+        aria-label={voiceLinesText(t, { ...notes, hands })}
+        onPress={hear}
+        style={{ height: scale.height }}
+      />
       {notes.voicing && <VoiceLines {...notes} scale={scale} width={width} hands={hands} />}
-    </Tappable>
+    </View>
   );
 }
 
