@@ -48,9 +48,9 @@ test('a pasted sheet shows what it will add, and Cancel keeps the text', async (
 
 test('a rest has a card, and a sheet with only its length and place', async () => {
   await typeChart('N.C.');
-  await press('Add', 'Rest, 4 beats, bar 4', 'Increase: Length in beats', 'Move earlier');
+  await press('Add', 'Rest, N.C., 4 beats, bar 4', 'Increase: Length in beats', 'Move earlier');
   expect(textOf('card-symbol')).toEqual(['Dm7', 'G7', 'N.C.', 'Cmaj7']);
-  expect(screen.getByLabelText('Rest, 4.5 beats, bar 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rest, N.C., 4.5 beats, bar 3')).toBeOnTheScreen();
   expect(screen.queryByText('Quality')).toBeNull();
 });
 

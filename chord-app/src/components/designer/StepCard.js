@@ -44,7 +44,8 @@ function StepCard({ progressionId, index, onOpen, onLift }) {
   const { symbol, isRest, beats, bar, startsBar, moved, pinned, missed, topName } = face;
   const length = t('designer.beats', { count: beats });
   const spoken = [
-    isRest ? t('step.rest') : symbol,
+    isRest && t('step.rest'),
+    symbol,
     length,
     t('designer.bar', { bar }),
     pinned && t('designer.pinned'),
