@@ -62,7 +62,7 @@ test('a zero-width name is refused', async () => {
 
 test('Undo takes back a whole slider drag, and Redo brings it again', async () => {
   await launchApp({ pro: true, storage: SAVED_SONGS });
-  await press('Progressions', 'Cadence');
+  await press('Progressions', 'Cadence', 'Rhythm');
   expect(control('Undo last edit')).toBeDisabled();
   const slide = (event, value) =>
     act(() => fireEvent(screen.getByLabelText('Tempo'), event, value));
