@@ -100,7 +100,6 @@ export default function Keyboard61({ chord, voicing, range, compact, steady, mar
 const Backdrop = memo(function Backdrop({ keyHeight }) {
   return (
     <>
-      {' '}
       <LinearGradient colors={PIANO_COLORS.backdrop} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={PIANO_COLORS.white} style={[styles.ivory, { height: keyHeight }]} />
     </>

@@ -29,7 +29,6 @@ function RareChips({ chord, onChange }) {
   const bassChange = (pitch) => (pitch === chord.root ? { inversion: 0 } : { bass: pitch });
   return (
     <>
-      {' '}
       <ChipGroup
         label={t('chord.moreQualities')}
         music
