@@ -17,7 +17,8 @@ function VoicingRow({ row, isHome, isShown, isInUse, showSymbol, low, high, onSh
   const placed = spelledNotes(chord, voicing.notes, { octaves: true });
   // A rootless voicing is the notes over its bass.
   const setsBassApart = family === 'rootless' && voicing.bass !== null;
-  // Read aloud, octaves are worth their time only where they tell two rows apart.
+  const headline = setsBassApart ? placed.replace('  ', ' | ') : placed;
+  // In the name of Use, octaves are worth their time only where they tell two rows apart.
   const names = sharesNames ? placed : spelledNotes(chord, voicing.notes);
   const details = [
     isInUse && t('explorer.inUse'),
@@ -29,13 +30,13 @@ function VoicingRow({ row, isHome, isShown, isInUse, showSymbol, low, high, onSh
   return (
     <View testID="voicing" style={[styles.card, isShown && styles.shown]}>
       <Tappable
-        aria-label={[names, ...details].join(', ')}
+        aria-label={[headline, ...details].join(', ')}
         aria-current={isShown}
         onPress={() => onShow(row)}
         style={styles.body}
       >
         <AppText size="small" music bold>
-          {setsBassApart ? placed.replace('  ', ' | ') : placed}
+          {headline}
         </AppText>
         <AppText size="caption" color="muted" music>
           {details.join(DOT)}
