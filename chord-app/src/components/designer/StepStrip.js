@@ -55,7 +55,6 @@ function StepStrip({ id, count, cellWidth, viewWidth, scrollX, editing, onOpen }
         renderItem={renderCell}
         getItemLayout={cellLayout}
         initialNumToRender={cellsInView}
-        maxToRenderPerBatch={2}
         // A dragged card is drawn by the cell that it left.
         windowSize={1 + 2 * (viewsAhead + viewsDragged)}
         {...drag}
