@@ -1,13 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { ENTITLEMENT_KEY, proRecord } from './pro.js';
 import { progressionRecords, settingsRecord } from './records.js';
 
-function wordsOf(language) {
-  const folder = new URL(`../../src/locales/${language}/`, import.meta.url);
-  const areas = readdirSync(folder).filter((file) => file.endsWith('.json'));
-  return Object.assign(...areas.map((file) => JSON.parse(readFileSync(new URL(file, folder)))));
-}
+const wordsOf = (language) =>
+  JSON.parse(readFileSync(new URL(`../../src/locales/${language}.json`, import.meta.url), 'utf8'));
 
 /** The app in a page, as a user finds things in it. Names match with or without their lock. */
 export function driveApp(page, language = 'en') {

@@ -5,18 +5,18 @@ import { LANGUAGES } from '../constants/languages';
 import { declareLanguage, deviceLanguages } from './device';
 
 const STRINGS = {
-  en: () => require('./en'),
-  es: () => require('./es'),
-  fr: () => require('./fr'),
-  de: () => require('./de'),
-  pt: () => require('./pt'),
-  ja: () => require('./ja'),
+  en: () => require('./en.json'),
+  es: () => require('./es.json'),
+  fr: () => require('./fr.json'),
+  de: () => require('./de.json'),
+  pt: () => require('./pt.json'),
+  ja: () => require('./ja.json'),
 };
 
 /** A language is part of the app, so it is there at once, but it is read only when first spoken. */
 const resourceOf = (code) => ({
   get translation() {
-    return STRINGS[code]().default;
+    return STRINGS[code]();
   },
 });
 
