@@ -173,12 +173,12 @@ test('the Explorer holds only three real rows, and the rest open Upgrade', async
   await launchApp();
   await press('Explorer');
   expect(screen.getAllByTestId('voicing')).toHaveLength(3);
-  expect(screen.queryByText('C G C E', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('C4 G4 C5 E5', { includeHiddenElements: true })).toBeNull();
   await press('Voicing 4: unlock with Pro');
   expect(upgradeIsOpen()).toBe(true);
   await press('Close');
   await act(grantPro);
-  expect(screen.getByText('C G C E')).toBeOnTheScreen();
+  expect(screen.getByText('C4 G4 C5 E5')).toBeOnTheScreen();
 });
 
 test('hands and degrees show only with Pro', async () => {
