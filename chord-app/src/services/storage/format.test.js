@@ -1,6 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import fc from 'fast-check';
 
 import { seeded } from '../../../testing/engine/arbitraries';
@@ -144,7 +141,7 @@ describe('format 2', () => {
     await expectWhole(app, BACKUP_2.progressions);
   });
 
-  // With WRITE_FIXTURES=1, this first rewrites the fixtures of the format that is not yet released.
+  // The fixtures never change, so a new stored field fails here until it has a new format.
   test('has every field that saving writes', async () => {
     const disk = createDisk(asStored(VERSION_1));
     const app = await launchStores(disk);
@@ -175,10 +172,6 @@ describe('format 2', () => {
       ),
       backup2: JSON.parse(require('../../../testing/fakes/expoSharing').sharedText()),
     };
-    for (const [name, json] of process.env.WRITE_FIXTURES ? Object.entries(made) : []) {
-      const file = path.join(__dirname, `../../../testing/fixtures/${name}.json`);
-      writeFileSync(file, JSON.stringify(json, null, 2));
-    }
     const fieldsIn = (json) =>
       new Set(pathsIn(json).map((each) => each.join('.').replace(/\.\d+/g, '')));
     expect(fieldsIn(made)).toEqual(fieldsIn({ version2: VERSION_2, backup2: BACKUP_2 }));
