@@ -46,10 +46,15 @@ test('3. Free Explorer limit', async ({ app }) => {
   await app.rows.nth(2).tap();
   await expect.poll(app.litKeys).toEqual([60, 67, 76]);
 
-  const locked = app.byId('locked-voicing');
-  await expect(locked).toHaveText(Array(12).fill('Unlock with Pro'));
-  await expect(locked.getByTestId('blur')).toHaveCount(12);
-  await locked.first().tap();
+  // The list draws only the rows near the screen, so this scrolls through them all.
+  const locked = (rank) => app.button(`Voicing ${rank}: unlock with Pro`);
+  for (let rank = 4; rank <= 15; rank++) {
+    await locked(rank).scrollIntoViewIfNeeded();
+    await expect(locked(rank)).toHaveText('Unlock with Pro');
+    await expect(locked(rank).getByTestId('blur')).toHaveCount(1);
+  }
+  await expect(locked(16)).toHaveCount(0);
+  await locked(15).tap();
   await expect(app.heading('Upgrade to Pro')).toBeVisible();
 });
 
