@@ -119,7 +119,9 @@ test('no iOS privacy manifest, ours or a library’s, declares tracking or colle
 });
 
 test("both stores are told the app's languages, and the layout never turns right to left", () => {
-  const languages = readdirSync(path.join(APP, 'src/locales')).filter((name) => name.length === 2);
+  const languages = readdirSync(path.join(APP, 'src/locales')).flatMap(
+    (name) => name.match(/^\w+(?=\.json$)/) ?? []
+  );
   const resource = (file) =>
     readFileSync(path.join(project, 'android/app/src/main/res', file), 'utf8');
   const onAndroid = resource('xml/locales_config.xml').match(/(?<=android:name=")\w+/g);
