@@ -4,7 +4,9 @@ export const LOWEST_NOTE = 36;
 export const HIGHEST_NOTE = 96;
 
 export const LETTERS = [...'CDEFGAB'];
-export const LETTER_PITCHES = [0, 2, 4, 5, 7, 9, 11];
+export const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
+// The letters are the scale of C.
+export const LETTER_PITCHES = MAJOR_SCALE;
 
 export const withSigns = (text) => text.replace(/b/g, '♭').replace(/#/g, '♯');
 

@@ -1,11 +1,10 @@
 import { DEFAULT_CHORD } from './chordSpec.js';
-import { isTension, pitchClass } from './degrees.js';
+import { isTension, MAJOR_SCALE, pitchClass } from './degrees.js';
 import { harmonyOf } from './harmony.js';
 import { isBlackKey } from './spelling.js';
 
 /** @typedef {{ tonic: number, minor: boolean }} Key */
 
-const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
 // With both sevenths, since the dominant of a minor key is mostly major.
 const MINOR_SCALE = [0, 2, 3, 5, 7, 8, 10, 11];
 

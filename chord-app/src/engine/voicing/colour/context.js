@@ -15,7 +15,7 @@ import { localKeys } from './localKeys.js';
  * @property {boolean} amongSevenths Whether one of the two chords to either side has a seventh.
  */
 
-const FOURTH = 5;
+export const FOURTH = 5;
 
 export const isDominant = ({ third, has }) =>
   has('b7') && (third === DEGREES[3] || third === DEGREES[4]);

@@ -1,12 +1,11 @@
 import { createMemo } from '../../memo.js';
-import { DEGREES, isTension, pitchClass } from '../../theory/degrees.js';
+import { DEGREES, isTension, MAJOR_SCALE, pitchClass } from '../../theory/degrees.js';
 import { harmonyOf } from '../../theory/harmony.js';
 import { WEIGHTS } from '../costs.js';
 
 // A key here is the seven notes of a major scale, named by its tonic. A minor key counts as its
 // relative major, with a dominant on the third degree.
 
-export const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
 const PITCHES = Array.from({ length: 12 }, (_, pitch) => pitch);
 // The degrees of the scale, from the likeliest root to the least likely: I V ii vi IV vii iii.
 const LIKELY_ROOTS = [0, 7, 2, 9, 5, 11, 4];

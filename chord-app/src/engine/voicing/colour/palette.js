@@ -23,6 +23,9 @@ const byTones = createMemo(1024);
 
 const isAltered = (tone) => /^[b#](5|9|11|13)$/.test(tone.id);
 
+/** "alt" asks for an altered ninth, and one will do. */
+export const isSpareNinth = ({ isAlt }, tone) => isAlt && tone === DEGREES.b9;
+
 /** The written tones that a pianist leaves out, because another stands a semitone over them. */
 function yieldingTones({ third, seventh, has }, added) {
   const hasFlatThirteenth = has('b13') || added.includes(DEGREES.b13);
@@ -33,12 +36,11 @@ function yieldingTones({ third, seventh, has }, added) {
 }
 
 function createPalette(harmony, key, added, optional, strong) {
-  const { bass, has, isAlt } = harmony;
+  const { bass, has } = harmony;
   const yielding = yieldingTones(harmony, added).filter((tone) => tone !== bass);
   const tones = [...harmony.tones.filter((tone) => !yielding.includes(tone)), ...added];
-  // "alt" asks for an altered ninth, and one will do.
   const altered = [...harmony.stack, ...added].filter(
-    (tone) => isAltered(tone) && !(isAlt && tone === DEGREES.b9)
+    (tone) => isAltered(tone) && !isSpareNinth(harmony, tone)
   );
   const kept = (...choices) => choices.find((tone) => tones.includes(tone));
   return {

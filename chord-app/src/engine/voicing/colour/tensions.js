@@ -1,6 +1,5 @@
-import { DEGREES, degrees, pitchClass } from '../../theory/degrees.js';
-import { isDominant } from './context.js';
-import { MAJOR_SCALE } from './localKeys.js';
+import { DEGREES, degrees, MAJOR_SCALE, pitchClass } from '../../theory/degrees.js';
+import { FOURTH, isDominant } from './context.js';
 
 /**
  * What may be added to a chord, each list with the best first.
@@ -13,7 +12,6 @@ import { MAJOR_SCALE } from './localKeys.js';
 
 export const COLOURS = ['plain', 'rich', 'altered'];
 
-const FOURTH = 5;
 const SEMITONE_DOWN = 11;
 
 // The written tones that rule out adding each tone.

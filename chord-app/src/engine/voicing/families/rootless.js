@@ -1,4 +1,5 @@
 import { DEGREES, mostImportant, pitchClass } from '../../theory/degrees.js';
+import { isSpareNinth } from '../colour/palette.js';
 import { WEIGHTS } from '../costs.js';
 import { FINGERS } from '../hands.js';
 import { fixedFamily } from './fixedShapes.js';
@@ -17,7 +18,7 @@ const FEWEST_VOICES = 3;
 /** The guide tones and the colour, with the root if it is not the bass. */
 function neededVoices(palette, guides) {
   const { harmony } = palette;
-  const colours = colourTones(palette).filter((tone) => !(harmony.isAlt && tone === DEGREES.b9));
+  const colours = colourTones(palette).filter((tone) => !isSpareNinth(harmony, tone));
   const named = overBassOnly(palette, [DEGREES.R, ...guides, ...colours]);
   const written = named.filter((tone) => guides.includes(tone) || harmony.tones.includes(tone));
   // A root among the voices stands where the ninth would.

@@ -1,4 +1,5 @@
 import { DEGREES, pitchClass } from '../../theory/degrees.js';
+import { isSpareNinth } from '../colour/palette.js';
 import { WEIGHTS } from '../costs.js';
 import { fixedFamily } from './fixedShapes.js';
 import { colourTones, guideTones, overBassOnly, rotations, stackParts } from './parts.js';
@@ -32,7 +33,7 @@ function tonesUnder(palette, triad) {
   const isAsked = (tone) => alterations.includes(tone) || harmony.tones.includes(tone);
   const asked = [DEGREES.R, ...colourTones(palette).filter(isAsked)];
   const left = overBassOnly(palette, asked).filter(
-    (tone) => !triad.includes(tone) && !(harmony.isAlt && tone === DEGREES.b9)
+    (tone) => !triad.includes(tone) && !isSpareNinth(harmony, tone)
   );
   // A guide tone that the triad covers makes room for them.
   const kept = left.length > 0 ? guides.filter((tone) => !triad.includes(tone)) : guides;
